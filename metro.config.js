@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// SQLite and Skia load as WebAssembly on the web.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
