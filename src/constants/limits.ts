@@ -1,0 +1,3 @@
+export const MAX_TITLE_LENGTH = 500;
+export const MAX_BODY_LENGTH = 200_000;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;

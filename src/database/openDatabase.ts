@@ -1,0 +1,55 @@
+import { Mutex } from 'async-mutex';
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import type { Database, DatabaseChange, Orm } from './Database';
+import { runMigrations } from './migrations/runMigrations';
+import { runInSqlTransaction } from './runInSqlTransaction';
+import { insertDefaultCategories } from './settings/categoryRepository';
+
+import type { PlatformServices } from '@/platform/PlatformServices';
+import type { SqlConnection, SqlValue } from '@/platform/sql/SqlConnection';
+
+export type DatabasePlatform = Pick<PlatformServices, 'openSqlConnection' | 'clock' | 'generateId'>;
+
+function createOrm(connection: SqlConnection): Orm {
+    return drizzle(async (sql, parameters: SqlValue[], method) => {
+        if (method === 'get') {
+            throw new Error('Drizzle method "get" is not supported; use limit(1) and take the first row');
+        }
+        return { rows: await connection.executeStatement(sql, parameters) };
+    });
+}
+
+/** Opens the database, applies pending migrations and inserts the default records. */
+export async function openDatabase({ openSqlConnection, clock, generateId }: DatabasePlatform): Promise<Database> {
+    const connection = await openSqlConnection();
+    await runMigrations(connection);
+
+    const orm = createOrm(connection);
+    // Every caller shares one connection, so an unguarded query would run inside another caller's transaction.
+    const mutex = new Mutex();
+    const listeners = new Set<(change: DatabaseChange) => void>();
+
+    const database: Database = {
+        runQuery: (query) => mutex.runExclusive(() => query(orm)),
+        async runTransaction(write) {
+            const change: DatabaseChange = { changedTables: new Set(), recordChanges: [] };
+            const result = await mutex.runExclusive(() =>
+                runInSqlTransaction(connection, () =>
+                    write({ ...change, orm, generateId, currentTime: clock.getCurrentTime() })
+                )
+            );
+            if (change.changedTables.size > 0) {
+                listeners.forEach((listener) => listener(change));
+            }
+            return result;
+        },
+        subscribeToChanges(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        }
+    };
+
+    await database.runTransaction(insertDefaultCategories);
+    return database;
+}

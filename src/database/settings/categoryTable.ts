@@ -1,0 +1,18 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { defineSyncedTable } from '../records/SyncedTable';
+
+import { categoryKinds, categorySchema } from '@/schemas/settings/category';
+
+export const categoryTable = sqliteTable('categories', {
+    id: text('id').primaryKey(),
+    name: text('name').notNull(),
+    color: text('color').notNull(),
+    kind: text('kind', { enum: categoryKinds }).notNull()
+});
+
+export const categorySyncedTable = defineSyncedTable({
+    table: categoryTable,
+    schema: categorySchema,
+    buildRow: (category) => category
+});

@@ -1,0 +1,28 @@
+import type { LogPlatform } from './LogPlatform';
+import type { PremiumPlatform } from './PremiumPlatform';
+import type { ReminderPlatform } from './ReminderPlatform';
+import type { SyncPlatform } from './SyncPlatform';
+import type { Clock } from './clock/Clock';
+import type { AppConfig } from './config/AppConfig';
+import type { DocumentExchange } from './documents/DocumentExchange';
+import type { Haptics } from './haptics/Haptics';
+import type { AppLifecycle } from './lifecycle/AppLifecycle';
+import type { LocalePreferences } from './locale/LocalePreferences';
+import type { SqlConnection } from './sql/SqlConnection';
+import type { KeyValueStore } from './storage/KeyValueStore';
+
+/** Everything that the app needs from the device. Each entry point builds one and hands it to `App`. */
+export interface PlatformServices extends SyncPlatform, LogPlatform, ReminderPlatform, PremiumPlatform {
+    config: AppConfig;
+    clock: Clock;
+    documentExchange: DocumentExchange;
+    /** Returns a random uuid. */
+    generateId: () => string;
+    haptics: Haptics;
+    keyValueStore: KeyValueStore;
+    lifecycle: AppLifecycle;
+    localePreferences: LocalePreferences;
+    openSqlConnection: () => Promise<SqlConnection>;
+    /** Opens this app's page in the system settings. Null where there is none. */
+    openSystemSettings: (() => void) | null;
+}

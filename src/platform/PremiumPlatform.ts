@@ -1,0 +1,1 @@
+export type PremiumPlatform = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ReminderPlatform = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { LogPlatform } from './LogPlatform';
+
+export function createLogPlatform(): LogPlatform {
+    return {};
+}

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Linking, Platform } from 'react-native';
+
+import type { PlatformServices } from './PlatformServices';
+import { systemClock } from './clock/systemClock';
+import { readAppConfig } from './config/readAppConfig';
+import { createLogPlatform } from './createLogPlatform';
+import { createPremiumPlatform } from './createPremiumPlatform';
+import { createReminderPlatform } from './createReminderPlatform';
+import { createSyncPlatform } from './createSyncPlatform';
+import { systemDocumentExchange } from './documents/systemDocumentExchange';
+import { systemHaptics } from './haptics/systemHaptics';
+import { systemLifecycle } from './lifecycle/systemLifecycle';
+import { readLocalePreferences } from './locale/readLocalePreferences';
+import { openSqlConnection } from './sql/openSqlConnection';
+
+export function createPlatform(): PlatformServices {
+    return {
+        config: readAppConfig(),
+        clock: systemClock,
+        documentExchange: systemDocumentExchange,
+        generateId: randomUUID,
+        haptics: systemHaptics,
+        keyValueStore: AsyncStorage,
+        lifecycle: systemLifecycle,
+        localePreferences: readLocalePreferences(),
+        openSqlConnection,
+        openSystemSettings: Platform.OS === 'web' ? null : () => void Linking.openSettings(),
+        ...createSyncPlatform(),
+        ...createLogPlatform(),
+        ...createReminderPlatform(),
+        ...createPremiumPlatform()
+    };
+}

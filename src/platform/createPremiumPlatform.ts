@@ -1,0 +1,5 @@
+import type { PremiumPlatform } from './PremiumPlatform';
+
+export function createPremiumPlatform(): PremiumPlatform {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderPlatform } from './ReminderPlatform';
+
+export function createReminderPlatform(): ReminderPlatform {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { SyncPlatform } from './SyncPlatform';
+
+export function createSyncPlatform(): SyncPlatform {
+    return {};
+}

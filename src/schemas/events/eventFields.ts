@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { eventSchema } from './event';
+
+import { i18n } from '@/lib/i18n';
+import { daySchema, timeSchema } from '@/schemas/fields';
+
+const { title, allDay, timeZone, categoryId, location, notes, repeatRule, alerts } = eventSchema.shape;
+
+const localTimingShape = { allDay, startDay: daySchema, startTime: timeSchema, endDay: daySchema, endTime: timeSchema };
+
+/** An event's timing as the user enters it: wall times, and an inclusive `endDay` when `allDay` is true. */
+export type LocalTiming = Pick<EventFields, keyof typeof localTimingShape>;
+
+function isEndValid(timing: LocalTiming): boolean {
+    if (timing.allDay || timing.startDay !== timing.endDay) {
+        return timing.startDay <= timing.endDay;
+    }
+    return timing.startTime <= timing.endTime;
+}
+
+/** The fields of the event editor. */
+export const eventFieldsSchema = z
+    .object({ title, ...localTimingShape, timeZone, categoryId, location, notes, repeatRule, alerts })
+    .refine(isEndValid, { path: ['endDay'], error: () => i18n.t('validation.endBeforeStart') });
+
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+/** Route parameters that prefill a new event. They can come from a link, so invalid ones are dropped. */
+export const eventPrefillSchema = z.object({
+    title: z.string().optional().catch(undefined),
+    categoryId: categoryId.optional().catch(undefined),
+    startDay: daySchema.optional().catch(undefined),
+    /** With `startDay` and no `startTime`, the event is all-day. */
+    startTime: timeSchema.optional().catch(undefined),
+    endDay: daySchema.optional().catch(undefined),
+    endTime: timeSchema.optional().catch(undefined)
+});
+
+export type EventPrefill = z.infer<typeof eventPrefillSchema>;
