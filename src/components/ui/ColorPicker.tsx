@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+import { radii, sizes } from '@/constants/layout';
+import { palette, paletteColorNames } from '@/constants/palette';
+
+export function ColorPicker({ value, onChange }: { value: string; onChange: (color: string) => void }) {
+    const { t } = useTranslation();
+    return (
+        <View
+            role="radiogroup"
+            aria-label={t('common.color')}
+            style={styles.row}
+        >
+            {paletteColorNames.map((name) => (
+                <Touchable
+                    key={name}
+                    role="radio"
+                    aria-label={t(`common.colors.${name}`)}
+                    aria-checked={palette[name] === value}
+                    onPress={() => onChange(palette[name])}
+                    style={styles.target}
+                >
+                    <View style={[styles.swatch, { backgroundColor: palette[name] }]}>
+                        {palette[name] === value && (
+                            <Icon
+                                name="check"
+                                size={18}
+                                tone="onFill"
+                            />
+                        )}
+                    </View>
+                </Touchable>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap' },
+    target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 5, borderRadius: radii.round },
+    swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round }
+});

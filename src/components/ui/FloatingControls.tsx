@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AddButton, type AddButtonProps } from './AddButton';
+import { ToastOutlet } from './overlays/ToastOutlet';
+
+import { spacing } from '@/constants/layout';
+
+interface FloatingControlsProps {
+    addButton?: AddButtonProps;
+    bottomInset?: number;
+}
+
+/** The toast and the add button, side by side at the bottom of a screen. */
+export function FloatingControls({ addButton, bottomInset = 0 }: FloatingControlsProps) {
+    const isFocused = useIsFocused();
+    return (
+        <View style={[styles.controls, { bottom: bottomInset + 12 }]}>
+            <View style={styles.toast}>{isFocused && <ToastOutlet position="bottom" />}</View>
+            {addButton && <AddButton {...addButton} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    controls: {
+        position: 'absolute',
+        left: spacing.gutter,
+        right: spacing.gutter,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        pointerEvents: 'box-none'
+    },
+    toast: { flex: 1, pointerEvents: 'box-none' }
+});

@@ -1,0 +1,30 @@
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+    control: Control<Values, unknown, Output>;
+    name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to a react-hook-form field. */
+export function FormTextField<Values extends FieldValues, Output>({
+    control,
+    name,
+    ...props
+}: FormTextFieldProps<Values, Output>) {
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState
+    } = useController({ control, name });
+    return (
+        <TextField
+            ref={ref}
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            errorMessage={fieldState.error?.message}
+            {...props}
+        />
+    );
+}

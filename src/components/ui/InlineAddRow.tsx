@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldError } from './FieldError';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { TextInput } from './TextInput';
+
+import { sizes } from '@/constants/layout';
+import { titleSchema } from '@/schemas/fields';
+
+interface InlineAddRowProps {
+    label: string;
+    /** Resolves to false if the item was not saved, which restores the text. */
+    onAdd: (title: string) => Promise<boolean>;
+}
+
+/** Adds an item on Return and keeps the focus for the next one. Leaving the field adds what it holds. */
+export function InlineAddRow({ label, onAdd }: InlineAddRowProps) {
+    const [text, setText] = useState('');
+    const title = text.trim();
+    const errorMessage = title ? titleSchema.safeParse(title).error?.issues[0]?.message : undefined;
+
+    async function submitTitle() {
+        if (!title || errorMessage) {
+            return;
+        }
+        setText('');
+        if (!(await onAdd(title))) {
+            setText(title);
+        }
+    }
+
+    return (
+        <Row>
+            <Icon
+                name="plus"
+                size={22}
+                tone="accentText"
+            />
+            <View style={styles.field}>
+                <TextInput
+                    label={label}
+                    value={text}
+                    onChangeText={setText}
+                    onSubmitEditing={() => void submitTitle()}
+                    onBlur={() => void submitTitle()}
+                    returnKeyType="done"
+                    submitBehavior="submit"
+                    // react-native-web does not read `submitBehavior`.
+                    blurOnSubmit={false}
+                    style={styles.input}
+                />
+                <FieldError message={errorMessage} />
+            </View>
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({ field: { flex: 1 }, input: { minHeight: sizes.touchTarget } });

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+import { Row } from './Row';
+import { Text } from './Text';
+
+import { spacing } from '@/constants/layout';
+import type { ThemeColorName } from '@/constants/theme';
+
+export interface ListRowProps {
+    title: string;
+    subtitle?: string;
+    icon?: IconName;
+    /** Puts the icon on a square tinted with this colour. */
+    iconColor?: string;
+    tone?: ThemeColorName;
+    value?: string;
+    /** Controls or decoration at the end of the row. */
+    children?: ReactNode;
+    onPress?: () => void;
+    /** Defaults to true for a row with `onPress`. */
+    hasChevron?: boolean;
+}
+
+export function ListRow({
+    title,
+    subtitle,
+    icon,
+    iconColor,
+    tone,
+    value,
+    children,
+    onPress,
+    hasChevron = onPress !== undefined
+}: ListRowProps) {
+    return (
+        <Row onPress={onPress}>
+            {icon &&
+                (iconColor ? (
+                    <IconSquare
+                        icon={icon}
+                        color={iconColor}
+                    />
+                ) : (
+                    <Icon
+                        name={icon}
+                        size={18}
+                        tone={tone}
+                    />
+                ))}
+            <View style={styles.content}>
+                <View style={styles.texts}>
+                    <Text tone={tone}>{title}</Text>
+                    {subtitle ? (
+                        <Text
+                            variant="secondary"
+                            tone="textMuted"
+                        >
+                            {subtitle}
+                        </Text>
+                    ) : null}
+                </View>
+                {value ? (
+                    <Text
+                        tone="textMuted"
+                        style={styles.value}
+                    >
+                        {value}
+                    </Text>
+                ) : null}
+                {children}
+            </View>
+            {hasChevron && (
+                <Icon
+                    name="chevron-right"
+                    size={18}
+                />
+            )}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.small },
+    texts: { flexGrow: 1, flexShrink: 1, minWidth: '18%', paddingVertical: spacing.small },
+    value: { flexShrink: 2, paddingVertical: spacing.small, textAlign: 'right' }
+});

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from './Notice';
+
+import { useAppServices } from '@/hooks/useAppServices';
+
+/** Takes the place of a section whose permission the user denied. */
+export function PermissionNotice() {
+    const { t } = useTranslation();
+    const { openSystemSettings } = useAppServices().platform;
+    return (
+        <Notice
+            icon="lock"
+            text={t('common.allowAccess')}
+            action={openSystemSettings ? { label: t('common.openSettings'), onPress: openSystemSettings } : undefined}
+        />
+    );
+}

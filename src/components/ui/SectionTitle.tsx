@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+
+import { spacing } from '@/constants/layout';
+
+interface SectionTitleProps {
+    title: string;
+    /** Muted text at the end of the line. */
+    detail?: string;
+    /** A control at the end of the line. */
+    children?: ReactNode;
+}
+
+export function SectionTitle({ title, detail, children }: SectionTitleProps) {
+    return (
+        <View style={styles.line}>
+            <Text
+                role="heading"
+                variant="secondary"
+                weight="medium"
+                tone="textMuted"
+                style={styles.title}
+            >
+                {title}
+            </Text>
+            {detail ? (
+                <Text
+                    variant="secondary"
+                    tone="textMuted"
+                >
+                    {detail}
+                </Text>
+            ) : null}
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.small,
+        paddingTop: 6,
+        paddingHorizontal: spacing.tight
+    },
+    title: { flex: 1 }
+});

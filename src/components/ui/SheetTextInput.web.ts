@@ -1,0 +1,2 @@
+// The sheet's own input calls `TextInput.State.currentlyFocusedInput`, which react-native-web lacks.
+export { TextInput as SheetTextInput } from 'react-native';

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { Text } from '../Text';
+
+import { spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+export function PickerFace({ text, isInvalid }: { text: string; isInvalid?: boolean }) {
+    const styles = useStyles();
+    return (
+        <View style={[styles.face, isInvalid && styles.invalid]}>
+            <Text
+                isCompact
+                numberOfLines={1}
+                tone={isInvalid ? 'danger' : 'text'}
+                style={styles.text}
+            >
+                {text}
+            </Text>
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    face: {
+        paddingHorizontal: spacing.gap,
+        paddingVertical: spacing.tight,
+        borderRadius: 8,
+        backgroundColor: colors.surfaceMuted
+    },
+    invalid: { backgroundColor: colors.dangerSoft },
+    text: { fontSize: 14 }
+}));

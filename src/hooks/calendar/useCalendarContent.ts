@@ -1,0 +1,38 @@
+import type { CalendarItem } from '@/domain/calendar/CalendarItem';
+import type { DayRange } from '@/domain/dates/days';
+import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+import { useSetting } from '@/hooks/settings/useSetting';
+import { useTimeZone } from '@/hooks/useClock';
+import {
+    type CalendarDetail,
+    type CalendarFilter,
+    calendarItemTables,
+    listCalendarItems
+} from '@/services/calendar/calendarItems';
+import { loadMonthContent, type MonthContent, monthContentTables } from '@/services/calendar/monthContent';
+
+function useCalendarFilter(): CalendarFilter {
+    return {
+        timeZone: useTimeZone(),
+        hiddenCategoryNames: useSetting('hiddenCategoryNames'),
+        hiddenCalendarIds: useSetting('hiddenCalendarIds')
+    };
+}
+
+export function useCalendarItems(range: DayRange, detail: CalendarDetail): CalendarItem[] | undefined {
+    const filter = useCalendarFilter();
+    return useDatabaseQuery({
+        queryKey: ['calendarItems', range, filter, detail],
+        tables: calendarItemTables,
+        query: (orm) => listCalendarItems(orm, range, filter, detail)
+    });
+}
+
+export function useMonthContent(range: DayRange): MonthContent | undefined {
+    const filter = useCalendarFilter();
+    return useDatabaseQuery({
+        queryKey: ['monthContent', range, filter],
+        tables: monthContentTables,
+        query: (orm) => loadMonthContent(orm, range, filter)
+    });
+}

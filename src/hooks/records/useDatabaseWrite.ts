@@ -1,0 +1,46 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Transaction } from '@/database/Database';
+import { revertChanges } from '@/database/records/revertChanges';
+import { useShowToast } from '@/hooks/ui/useShowToast';
+import { useAppServices } from '@/hooks/useAppServices';
+import { logError } from '@/lib/logError';
+
+interface WriteOptions {
+    /** Shown after the commit, with an Undo button that reverts the records written. */
+    undoText?: string;
+}
+
+/** Resolves to true after the commit. On failure it shows an error and resolves to false; it never rejects. */
+export type RunWrite = (
+    write: (transaction: Transaction) => Promise<unknown>,
+    options?: WriteOptions
+) => Promise<boolean>;
+
+export function useDatabaseWrite(): RunWrite {
+    const { t } = useTranslation();
+    const { database } = useAppServices();
+    const showToast = useShowToast();
+
+    return useCallback<RunWrite>(
+        async function runWrite(write, { undoText } = {}) {
+            try {
+                const changes = await database.runTransaction(async (transaction) => {
+                    await write(transaction);
+                    return transaction.recordChanges;
+                });
+                if (undoText) {
+                    const undoWrite = () => void runWrite((transaction) => revertChanges(transaction, changes));
+                    showToast({ text: undoText, action: { label: t('common.undo'), onPress: undoWrite } });
+                }
+                return true;
+            } catch (error) {
+                logError('Writing to the database', error);
+                showToast({ text: t('common.errors.writeFailed'), isError: true });
+                return false;
+            }
+        },
+        [database, showToast, t]
+    );
+}

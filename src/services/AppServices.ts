@@ -1,0 +1,52 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { type CoreServices, createCoreServices } from './CoreServices';
+import { createLogServices, type LogServices } from './log/LogServices';
+import { createNoteServices, type NoteServices } from './notes/NoteServices';
+import { createPremiumServices, type PremiumServices } from './premium/PremiumServices';
+import { createReminderServices, type ReminderServices } from './reminders/ReminderServices';
+import { createSharingServices, type SharingServices } from './sharing/SharingServices';
+import { createSyncServices, type SyncServices } from './sync/SyncServices';
+
+import { createQueryClient, invalidateTables } from '@/lib/queryClient';
+import type { PlatformServices } from '@/platform/PlatformServices';
+import { startClockUpdates } from '@/stores/clockStore';
+import { createOverlayStore, type OverlayStore } from '@/stores/overlayStore';
+
+export interface AppServices extends CoreServices {
+    queryClient: QueryClient;
+    overlayStore: OverlayStore;
+    sync: SyncServices;
+    sharing: SharingServices;
+    notes: NoteServices;
+    reminders: ReminderServices;
+    premium: PremiumServices;
+    log: LogServices;
+}
+
+export async function createAppServices(platform: PlatformServices): Promise<AppServices> {
+    const core = await createCoreServices(platform);
+    const sync = await createSyncServices(core);
+    return {
+        ...core,
+        queryClient: createQueryClient(),
+        overlayStore: createOverlayStore(),
+        sync,
+        sharing: await createSharingServices(core, sync),
+        notes: await createNoteServices(core, sync),
+        log: await createLogServices(core, sync),
+        reminders: await createReminderServices(core),
+        premium: await createPremiumServices(core)
+    };
+}
+
+/** Starts all background work. Returns a function that stops it. */
+export function startAppServices(services: AppServices): () => void {
+    const { platform, database, clockStore, queryClient, sync, sharing, notes, log, reminders, premium } = services;
+    const stopFunctions = [
+        startClockUpdates(clockStore, platform),
+        database.subscribeToChanges(({ changedTables }) => invalidateTables(queryClient, changedTables)),
+        ...[sync, sharing, notes, log, reminders, premium].map((area) => area.startBackgroundWork())
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+}

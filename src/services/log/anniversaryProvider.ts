@@ -1,0 +1,3 @@
+import type { CalendarItemProvider } from '@/services/calendar/CalendarItemProvider';
+
+export const anniversaryProvider: CalendarItemProvider = { tables: [], listItems: async () => [] };

@@ -1,0 +1,3 @@
+import type { DayMarkerProvider } from '@/services/calendar/DayMarkerProvider';
+
+export const noteMarkerProvider: DayMarkerProvider = { tables: [], listMarkers: async () => [] };

@@ -1,0 +1,3 @@
+import type { CalendarItemProvider } from '@/services/calendar/CalendarItemProvider';
+
+export const classProvider: CalendarItemProvider = { tables: [], listItems: async () => [] };

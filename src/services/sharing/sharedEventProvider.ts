@@ -1,0 +1,3 @@
+import type { CalendarItemProvider } from '@/services/calendar/CalendarItemProvider';
+
+export const sharedEventProvider: CalendarItemProvider = { tables: [], listItems: async () => [] };

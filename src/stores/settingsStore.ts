@@ -1,0 +1,25 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { loadPersistedStore } from './loadPersistedStore';
+
+import type { PlatformServices } from '@/platform/PlatformServices';
+import { type Settings, settingsSchema } from '@/schemas/settings/settings';
+
+export type SettingsStore = StoreApi<Settings>;
+
+export function loadSettingsStore({ keyValueStore, localePreferences }: PlatformServices): Promise<SettingsStore> {
+    return loadPersistedStore<Settings>(keyValueStore, {
+        key: 'settings',
+        schema: settingsSchema,
+        defaults: {
+            theme: 'system',
+            weekStart: localePreferences.weekStart,
+            clockFormat: localePreferences.clockFormat,
+            weightUnit: localePreferences.weightUnit,
+            calendarMode: 'month',
+            showWeekNumbers: false,
+            hiddenCategoryNames: [],
+            hiddenCalendarIds: []
+        }
+    });
+}
