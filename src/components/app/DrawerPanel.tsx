@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import uniqBy from 'lodash/uniqBy';
+import xor from 'lodash/xor';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DrawerLink, DrawerToggle } from './DrawerRows';
+
+import { PremiumDrawerLink } from '@/components/premium/PremiumDrawerLink';
+import { RemindersDrawerLink } from '@/components/reminders/RemindersDrawerLink';
+import { ConnectionsDrawerLink } from '@/components/sharing/ConnectionsDrawerLink';
+import { SharedCalendarToggle } from '@/components/sharing/SharedCalendarToggle';
+import { DrawerBanner } from '@/components/sync/DrawerBanner';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { spacing } from '@/constants/layout';
+import { useAllCategories } from '@/hooks/settings/useCategories';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/useSetting';
+
+export function DrawerPanel() {
+    const { t } = useTranslation();
+    const insets = useSafeAreaInsets();
+    const navigation = useNavigation();
+    const updateSettings = useUpdateSettings();
+    const hiddenCategoryNames = useSetting('hiddenCategoryNames');
+    // One toggle covers the event and task categories that share a name.
+    const categories = uniqBy(
+        useAllCategories()?.filter(({ kind }) => kind === 'event' || kind === 'task'),
+        'name'
+    );
+    return (
+        <View style={styles.panel}>
+            <DrawerBanner />
+            <ScrollView
+                contentContainerStyle={[
+                    styles.content,
+                    { paddingBottom: insets.bottom + spacing.gutter, marginLeft: insets.left }
+                ]}
+            >
+                <SectionTitle title={t('calendar.drawer.categories')} />
+                {categories.map(({ name, color }) => (
+                    <DrawerToggle
+                        key={name}
+                        label={name}
+                        color={color}
+                        isChecked={!hiddenCategoryNames.includes(name)}
+                        onToggle={() => updateSettings({ hiddenCategoryNames: xor(hiddenCategoryNames, [name]) })}
+                    />
+                ))}
+                <SharedCalendarToggle />
+                <View style={styles.spacer} />
+                <RemindersDrawerLink />
+                <ConnectionsDrawerLink />
+                <PremiumDrawerLink />
+                <DrawerLink
+                    icon="settings"
+                    label={t('settings.title')}
+                    onPress={() => navigation.navigate('Settings')}
+                />
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { flex: 1 },
+    content: { flexGrow: 1, paddingTop: spacing.gap, paddingHorizontal: spacing.gutter },
+    spacer: { flexGrow: 1, minHeight: spacing.section }
+});

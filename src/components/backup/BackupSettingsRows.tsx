@@ -1,0 +1,3 @@
+export function BackupSettingsRows() {
+    return null;
+}

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import type { ThemeColorName } from '@/constants/theme';
+import { getDayOfMonth } from '@/domain/dates/days';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import type { Day } from '@/schemas/fields';
+
+export type DayEmphasis = 'none' | 'muted' | 'today' | 'unselectedToday' | 'selected';
+
+const emphasisTones: Record<DayEmphasis, ThemeColorName> = {
+    none: 'text',
+    muted: 'textMuted',
+    today: 'onFill',
+    unselectedToday: 'danger',
+    selected: 'onAccent'
+};
+
+export function DayNumber({ day, emphasis, size = 24 }: { day: Day; emphasis: DayEmphasis; size?: number }) {
+    const styles = useStyles();
+    const isPlain = emphasis === 'none' || emphasis === 'muted';
+    return (
+        <View
+            style={[
+                styles.circle,
+                { minWidth: size, height: size, borderRadius: size / 2 },
+                emphasis === 'today' && styles.today,
+                emphasis === 'selected' && styles.selected
+            ]}
+        >
+            <Text
+                isCompact
+                weight={isPlain ? 'regular' : 'semibold'}
+                tone={emphasisTones[emphasis]}
+                style={styles.number}
+            >
+                {getDayOfMonth(day)}
+            </Text>
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+    today: { backgroundColor: colors.todayIndicator },
+    selected: { backgroundColor: colors.accent },
+    number: { fontSize: 14, lineHeight: 18 }
+}));

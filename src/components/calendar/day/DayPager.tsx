@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { DayOverview } from './DayOverview';
+import { DayPageEditor } from './DayPageEditor';
+
+import { Pager } from '@/components/ui/Pager';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { sizes, spacing } from '@/constants/layout';
+import { addDays, countDaysBetween } from '@/domain/dates/days';
+import type { Day } from '@/schemas/fields';
+
+/** The day of page 0. */
+const ORIGIN_DAY = '2000-01-01';
+
+const segments = ['overview', 'page'] as const;
+
+export type DaySegment = (typeof segments)[number];
+
+interface DayPagerProps {
+    day: Day;
+    segment: DaySegment;
+    onDayChange: (day: Day) => void;
+    onSegmentChange: (segment: DaySegment) => void;
+}
+
+/** The two segments of the Day page. Only the overview swipes, because a swipe on the page selects text or draws. */
+export function DayPager({ day, segment, onDayChange, onSegmentChange }: DayPagerProps) {
+    const { t } = useTranslation();
+
+    function handlePageChange(pageIndex: number) {
+        // Otherwise typing would continue in the previous day's diary.
+        Keyboard.dismiss();
+        onDayChange(addDays(ORIGIN_DAY, pageIndex));
+    }
+
+    return (
+        <>
+            <View style={styles.segments}>
+                <SegmentedControl
+                    label={t('calendar.day.sections')}
+                    options={segments.map((value) => ({ value, label: t(`calendar.day.${value}`) }))}
+                    value={segment}
+                    onChange={onSegmentChange}
+                />
+            </View>
+            {segment === 'page' ? (
+                <DayPageEditor
+                    key={day}
+                    day={day}
+                />
+            ) : (
+                <Pager
+                    pageIndex={countDaysBetween(ORIGIN_DAY, day)}
+                    onPageChange={handlePageChange}
+                    renderPage={(pageIndex) => <DayOverview day={addDays(ORIGIN_DAY, pageIndex)} />}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    segments: {
+        width: '100%',
+        maxWidth: sizes.maxListWidth,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.gutter,
+        paddingBottom: 6
+    }
+});

@@ -1,0 +1,46 @@
+import chunk from 'lodash/chunk';
+import { memo, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { MonthWeek } from './MonthWeek';
+import { calculateMonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
+
+import { DAYS_PER_WEEK } from '@/constants/time';
+import { listDays } from '@/domain/dates/days';
+import { getMonthGridRange, type Month } from '@/domain/dates/months';
+import { useMonthContent } from '@/hooks/calendar/useCalendarContent';
+import { useSetting } from '@/hooks/settings/useSetting';
+import type { Day } from '@/schemas/fields';
+import type { MonthContent } from '@/services/calendar/monthContent';
+
+const emptyContent: MonthContent = { items: [], undoneTaskCounts: {}, markersByDay: {} };
+
+interface MonthGridProps {
+    month: Month;
+    width: number;
+    height: number;
+    onOpenDay: (day: Day) => void;
+}
+
+export const MonthGrid = memo(function MonthGrid({ month, width, height, onOpenDay }: MonthGridProps) {
+    const weekStart = useSetting('weekStart');
+    const showWeekNumbers = useSetting('showWeekNumbers');
+    const { fontScale } = useWindowDimensions();
+    const range = useMemo(() => getMonthGridRange(month, weekStart), [month, weekStart]);
+    const weeks = useMemo(() => chunk(listDays(range), DAYS_PER_WEEK), [range]);
+    const content = useMonthContent(range) ?? emptyContent;
+
+    const cellWidth = (width - (showWeekNumbers ? WEEK_NUMBER_WIDTH : 0)) / DAYS_PER_WEEK;
+    const metrics = calculateMonthMetrics(cellWidth, height / weeks.length, fontScale);
+    return weeks.map((days) => (
+        <MonthWeek
+            key={days[0]}
+            month={month}
+            days={days}
+            content={content}
+            metrics={metrics}
+            hasWeekNumber={showWeekNumbers}
+            onOpenDay={onOpenDay}
+        />
+    ));
+});

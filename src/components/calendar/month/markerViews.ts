@@ -1,0 +1,23 @@
+import { logTypeViews } from '@/components/log/logTypeViews';
+import type { IconName } from '@/components/ui/Icon';
+import type { DayMarker, WritingMarkerKind } from '@/domain/calendar/DayMarker';
+import { i18n } from '@/lib/i18n';
+
+const writingIcons: Record<WritingMarkerKind, IconName> = {
+    diary: 'book',
+    page: 'align-left',
+    note: 'file-text',
+    ink: 'edit-3'
+};
+
+function isWritingKind(kind: DayMarker['kind']): kind is WritingMarkerKind {
+    return kind in writingIcons;
+}
+
+export function getMarkerIcon(kind: DayMarker['kind']): IconName {
+    return isWritingKind(kind) ? writingIcons[kind] : logTypeViews[kind].icon;
+}
+
+export function getMarkerLabel(kind: DayMarker['kind']): string {
+    return isWritingKind(kind) ? i18n.t(`calendar.markers.${kind}`) : i18n.t(`log.types.${kind}`);
+}

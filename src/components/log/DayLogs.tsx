@@ -1,0 +1,5 @@
+import type { Day } from '@/schemas/fields';
+
+export function DayLogs(props: { day: Day }) {
+    return null;
+}

@@ -1,0 +1,5 @@
+import type { Day } from '@/schemas/fields';
+
+export function DayNotes(props: { day: Day }) {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function DesignSettingsRows() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function PremiumDrawerLink() {
+    return null;
+}

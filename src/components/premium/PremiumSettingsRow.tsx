@@ -1,0 +1,3 @@
+export function PremiumSettingsRow() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationLinkHandler() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function SharedCalendarToggle() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function SyncStatusCard() {
+    return null;
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RowCard } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/constants/layout';
+import type { ThemeColorName } from '@/constants/theme';
+
+interface TaskGroupFrameProps {
+    title: string;
+    subtitle?: string;
+    tone?: ThemeColorName;
+    /** Text or a control at the end of the heading. */
+    accessory?: ReactNode;
+    children: ReactNode;
+}
+
+export function TaskGroupFrame({ title, subtitle, tone, accessory, children }: TaskGroupFrameProps) {
+    return (
+        <View
+            role="group"
+            aria-label={title}
+            style={styles.group}
+        >
+            <View style={styles.heading}>
+                <View style={styles.titles}>
+                    <Text
+                        role="heading"
+                        variant="heading"
+                        tone={tone}
+                    >
+                        {title}
+                    </Text>
+                    {subtitle && (
+                        <Text
+                            variant="secondary"
+                            tone="textMuted"
+                        >
+                            {subtitle}
+                        </Text>
+                    )}
+                </View>
+                {accessory}
+            </View>
+            <RowCard>{children}</RowCard>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: {
+        width: '100%',
+        maxWidth: sizes.maxListWidth,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.gutter,
+        paddingBottom: 6
+    },
+    heading: {
+        minHeight: sizes.touchTarget,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingHorizontal: spacing.tight
+    },
+    titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 }
+});

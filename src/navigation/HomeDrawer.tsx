@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
+
+import { TabBar } from './TabBar';
+
+import { DrawerPanel } from '@/components/app/DrawerPanel';
+import { InertView } from '@/components/ui/overlays/InertView';
+import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
+import { LogScreen } from '@/screens/log/LogScreen';
+import { NotesScreen } from '@/screens/notes/NotesScreen';
+import { SchoolScreen } from '@/screens/school/SchoolScreen';
+import { TasksScreen } from '@/screens/tasks/TasksScreen';
+
+const Tabs = createBottomTabNavigator({
+    screenOptions: { headerShown: false },
+    tabBar: (props) => <TabBar {...props} />,
+    screens: {
+        Calendar: { screen: CalendarScreen, linking: '' },
+        Tasks: { screen: TasksScreen, linking: 'tasks' },
+        Log: { screen: LogScreen, linking: 'log' },
+        Notes: { screen: NotesScreen, linking: 'notes' },
+        School: { screen: SchoolScreen, linking: 'school' }
+    }
+});
+
+function DrawerContent() {
+    return (
+        <InertView isInert={useDrawerStatus() === 'closed'}>
+            <DrawerPanel />
+        </InertView>
+    );
+}
+
+export const HomeDrawer = createDrawerNavigator({
+    screenOptions: {
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: { width: 304, maxWidth: '86%', borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+        // A swipe from the edge belongs to the calendar's pager; a swipe still closes the drawer.
+        swipeEdgeWidth: 0
+    },
+    drawerContent: () => <DrawerContent />,
+    screens: { Tabs }
+});

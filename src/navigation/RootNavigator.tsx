@@ -1,0 +1,65 @@
+import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HomeDrawer } from './HomeDrawer';
+import { accountScreens } from './accountScreens';
+import { logScreens } from './logScreens';
+import { noteScreens } from './noteScreens';
+import { plannerScreens } from './plannerScreens';
+import { premiumScreens } from './premiumScreens';
+import { reminderScreens } from './reminderScreens';
+import { schoolScreens } from './schoolScreens';
+
+import { NotificationLinkHandler } from '@/components/reminders/NotificationLinkHandler';
+import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
+import { useTheme } from '@/hooks/ui/useTheme';
+
+const RootStack = createNativeStackNavigator({
+    // Also puts the tabs beneath a screen that is opened by a link.
+    initialRouteName: 'Home',
+    screenOptions: { headerShown: false },
+    layout: ({ children }) => (
+        <OverlayHost>
+            {children}
+            <NotificationLinkHandler />
+        </OverlayHost>
+    ),
+    screens: {
+        Home: HomeDrawer,
+        ...plannerScreens,
+        ...reminderScreens,
+        ...logScreens,
+        ...noteScreens,
+        ...schoolScreens,
+        ...accountScreens,
+        ...premiumScreens
+    }
+});
+
+type RootStackNavigator = typeof RootStack;
+
+declare module '@react-navigation/core' {
+    interface RootNavigator extends RootStackNavigator {}
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+const linking = { prefixes: ['fernday://'] };
+
+export function RootNavigator() {
+    const { t } = useTranslation();
+    const { mode, colors } = useTheme();
+    const navigationTheme = useMemo(() => {
+        const baseTheme = mode === 'dark' ? DarkTheme : DefaultTheme;
+        return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background, card: colors.surface } };
+    }, [mode, colors]);
+    return (
+        <Navigation
+            theme={navigationTheme}
+            linking={linking}
+            documentTitle={{ formatter: () => t('common.appName') }}
+        />
+    );
+}

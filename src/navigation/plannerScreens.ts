@@ -1,0 +1,21 @@
+import { editorOptions } from './screenOptions';
+
+import { DayScreen } from '@/screens/calendar/DayScreen';
+import { EditEventScreen } from '@/screens/events/EditEventScreen';
+import { EventScreen } from '@/screens/events/EventScreen';
+import { NewEventScreen } from '@/screens/events/NewEventScreen';
+import { CategoriesScreen } from '@/screens/settings/CategoriesScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { EditTaskScreen } from '@/screens/tasks/EditTaskScreen';
+import { NewTaskScreen } from '@/screens/tasks/NewTaskScreen';
+
+export const plannerScreens = {
+    Day: { screen: DayScreen, linking: 'day/:day' },
+    Event: { screen: EventScreen, linking: 'events/:id' },
+    NewEvent: { screen: NewEventScreen, linking: 'events/new', options: editorOptions },
+    EditEvent: { screen: EditEventScreen, linking: 'events/:id/edit', options: editorOptions },
+    NewTask: { screen: NewTaskScreen, linking: 'tasks/new', options: editorOptions },
+    EditTask: { screen: EditTaskScreen, linking: 'tasks/:id', options: editorOptions },
+    Settings: { screen: SettingsScreen, linking: 'settings' },
+    Categories: { screen: CategoriesScreen, linking: 'settings/categories' }
+};

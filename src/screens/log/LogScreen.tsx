@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TabScreen } from '@/components/ui/TabScreen';
+
+export function LogScreen() {
+    const { t } = useTranslation();
+    return (
+        <TabScreen title={t('log.title')}>
+            <EmptyState
+                icon="activity"
+                title={t('log.empty.title')}
+                message={t('log.empty.message')}
+            />
+        </TabScreen>
+    );
+}

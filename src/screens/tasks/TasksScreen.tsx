@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
+import { SearchButton } from '@/components/search/SearchButton';
+import { CategoryChips } from '@/components/settings/CategoryChips';
+import { DayTaskGroup } from '@/components/tasks/DayTaskGroup';
+import { OverdueTaskGroup } from '@/components/tasks/OverdueTaskGroup';
+import { KeyboardAwareListScroller } from '@/components/ui/KeyboardAwareListScroller';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { sizes, spacing } from '@/constants/layout';
+import { useCategory } from '@/hooks/settings/useCategories';
+import { useTaskGroups } from '@/hooks/tasks/useTasks';
+import { useToday } from '@/hooks/useClock';
+
+export function TasksScreen() {
+    const { t } = useTranslation();
+    const today = useToday();
+    const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+    const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
+    // The lookup drops the filter when its category is deleted.
+    const categoryId = useCategory(selectedCategoryId)?.id;
+    const { groups, loadMoreOverdue, loadMoreUpcoming } = useTaskGroups(categoryId);
+    return (
+        <TabScreen
+            title={t('tasks.title')}
+            actions={<SearchButton />}
+            addButton={{ label: t('tasks.new'), onPress: () => setIsQuickAddOpen(true) }}
+        >
+            <View style={styles.filter}>
+                <CategoryChips
+                    kind="task"
+                    noneLabel={t('common.all')}
+                    value={categoryId ?? null}
+                    onChange={setSelectedCategoryId}
+                />
+            </View>
+            <FlashList
+                data={groups}
+                keyExtractor={(group) => group.day ?? 'overdue'}
+                renderItem={({ item: group }) =>
+                    group.day ? (
+                        <DayTaskGroup
+                            day={group.day}
+                            group={group}
+                            categoryId={categoryId}
+                        />
+                    ) : (
+                        <OverdueTaskGroup
+                            group={group}
+                            categoryId={categoryId}
+                            onLoadMore={loadMoreOverdue}
+                        />
+                    )
+                }
+                onEndReached={loadMoreUpcoming}
+                maintainVisibleContentPosition={{ disabled: true }}
+                renderScrollComponent={KeyboardAwareListScroller}
+                contentContainerStyle={styles.list}
+            />
+            {isQuickAddOpen && (
+                <QuickAddSheet
+                    day={today}
+                    initialKind="task"
+                    onClose={() => setIsQuickAddOpen(false)}
+                />
+            )}
+        </TabScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    filter: {
+        width: '100%',
+        maxWidth: sizes.maxListWidth,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.gutter,
+        paddingVertical: 2
+    },
+    list: { paddingBottom: sizes.addButtonClearance }
+});
