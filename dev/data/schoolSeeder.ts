@@ -1,0 +1,3 @@
+import type { Seeder } from './Seeder';
+
+export const schoolSeeder: Seeder = { seedSample: async () => undefined, seedHistory: async () => undefined };
