@@ -1,0 +1,30 @@
+import type { DocumentExchange, PickedDocument } from '@/platform/documents/DocumentExchange';
+
+/** Records what the app exports, and answers the file picker with the file given to `setPickedFile`. */
+export function createTestDocumentExchange() {
+    let pickedDocument: PickedDocument | null = null;
+    const exportedFiles: { name: string; content: Buffer }[] = [];
+    const sharedTexts: string[] = [];
+    const copiedTexts: string[] = [];
+
+    const exchange: DocumentExchange = {
+        pickDocument: async () => pickedDocument,
+        async exportDocument({ name, writeContent }) {
+            const chunks: Uint8Array[] = [];
+            await writeContent((chunk) => chunks.push(chunk));
+            exportedFiles.push({ name, content: Buffer.concat(chunks) });
+        },
+        shareText: async (text) => void sharedTexts.push(text),
+        copyText: async (text) => void copiedTexts.push(text)
+    };
+
+    function setPickedFile(name: string, content: Uint8Array) {
+        pickedDocument = {
+            name,
+            byteCount: content.length,
+            readBytes: async (offset, length) => new Uint8Array(content.subarray(offset, offset + length))
+        };
+    }
+
+    return { ...exchange, exportedFiles, sharedTexts, copiedTexts, setPickedFile };
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+
+import { openNodeSqlConnection } from '../../dev/node/openNodeSqlConnection';
+
+import { createTestDocumentExchange } from './createTestDocumentExchange';
+import { createTestLogPlatform } from './createTestLogPlatform';
+import { createTestPremiumPlatform } from './createTestPremiumPlatform';
+import { createTestReminderPlatform } from './createTestReminderPlatform';
+import { createTestSyncPlatform } from './createTestSyncPlatform';
+
+import { convertLocalToInstant } from '@/domain/dates/timeZones';
+import type { PlatformServices } from '@/platform/PlatformServices';
+import type { AppConfig } from '@/platform/config/AppConfig';
+import type { LocalePreferences } from '@/platform/locale/LocalePreferences';
+import type { KeyValueStore } from '@/platform/storage/KeyValueStore';
+import type { Day, Time } from '@/schemas/fields';
+
+export interface TestClockOptions {
+    currentDate?: Day;
+    currentTime?: Time;
+    timeZone?: string;
+}
+
+/** A clock that stands still until a test calls `setClock`. It starts on Thursday 14 January 2027. */
+export function createTestClock(options: TestClockOptions = {}) {
+    const state = { currentDate: '2027-01-14', currentTime: '09:41', timeZone: 'Europe/London', ...options };
+    return {
+        getCurrentTime: () =>
+            Date.parse(convertLocalToInstant({ day: state.currentDate, time: state.currentTime }, state.timeZone)),
+        getTimeZone: () => state.timeZone,
+        setClock: (changes: TestClockOptions) => void Object.assign(state, changes)
+    };
+}
+
+function createTestLifecycle() {
+    const listeners = new Set<(isForeground: boolean) => void>();
+    return {
+        subscribeToForeground: (listener: (isForeground: boolean) => void) => {
+            listeners.add(listener);
+            return () => void listeners.delete(listener);
+        },
+        setForeground: (isForeground: boolean) => listeners.forEach((listener) => listener(isForeground))
+    };
+}
+
+function createMemoryKeyValueStore(): KeyValueStore {
+    const values = new Map<string, string>();
+    return {
+        getItem: async (key) => values.get(key) ?? null,
+        setItem: async (key, value) => void values.set(key, value),
+        removeItem: async (key) => void values.delete(key)
+    };
+}
+
+/** One simulated device. Its storage outlives an app, so rendering the app on it again is a restart. */
+export function createTestPlatform(clockOptions: TestClockOptions = {}) {
+    const sqlConnection = openNodeSqlConnection();
+    const config: AppConfig = {};
+    const localePreferences: LocalePreferences = {
+        weekStart: 1,
+        clockFormat: '24h',
+        weightUnit: 'kg',
+        isMonthFirst: false
+    };
+    const platform = {
+        config,
+        clock: createTestClock(clockOptions),
+        documentExchange: createTestDocumentExchange(),
+        generateId: (): string => randomUUID(),
+        haptics: { playSelection: jest.fn(), playImpact: jest.fn() },
+        keyValueStore: createMemoryKeyValueStore(),
+        lifecycle: createTestLifecycle(),
+        localePreferences,
+        openSqlConnection: async () => sqlConnection,
+        openSystemSettings: jest.fn(),
+        ...createTestSyncPlatform(),
+        ...createTestLogPlatform(),
+        ...createTestReminderPlatform(),
+        ...createTestPremiumPlatform()
+    } satisfies PlatformServices;
+    return { ...platform, sqlConnection };
+}
+
+export type TestPlatform = ReturnType<typeof createTestPlatform>;

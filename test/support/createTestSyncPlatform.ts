@@ -1,0 +1,3 @@
+export function createTestSyncPlatform() {
+    return {};
+}
