@@ -9,8 +9,8 @@ export function LogScreen() {
         <TabScreen title={t('log.title')}>
             <EmptyState
                 icon="activity"
-                title={t('log.empty.title')}
-                message={t('log.empty.message')}
+                title={t('log.title')}
+                message={t('log.prompts.weight')}
             />
         </TabScreen>
     );

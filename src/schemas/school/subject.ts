@@ -1,0 +1,7 @@
+import { shortTextSchema } from '../fields';
+
+import { i18n } from '@/lib/i18n';
+
+export const subjectSchema = shortTextSchema
+    .trim()
+    .min(1, { error: () => i18n.t('school.validation.subjectRequired') });
