@@ -31,8 +31,8 @@ configure({ asyncUtilTimeout: 15_000 });
 timeoutManager.setTimeoutProvider({
     setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
     setInterval: (callback, delay) => timers.setInterval(callback, delay).unref(),
-    clearTimeout: timers.clearTimeout,
-    clearInterval: timers.clearInterval
+    clearTimeout: (timer) => timers.clearTimeout(timer),
+    clearInterval: (timer) => timers.clearInterval(timer)
 });
 
 beforeEach(() => {
