@@ -1,14 +1,21 @@
 import { and, between, eq, getTableColumns, gte, lte } from 'drizzle-orm';
 
 import type { Orm, Transaction } from '../Database';
-import { saveRecords } from '../records/recordWrites';
+import { findRecord } from '../records/recordReads';
+import { deleteRecords, saveRecords } from '../records/recordWrites';
 
 import { eventTable, MAX_SHORT_SPAN_MS } from './eventTable';
 
 import { DAY_MS, HOUR_MS } from '@/constants/time';
 import type { DayRange } from '@/domain/dates/days';
 import { encodeWallTime } from '@/domain/dates/timeZones';
-import type { EventDraft, LocalEvent } from '@/schemas/events/event';
+import {
+    buildLocalEvent,
+    editSeries,
+    type OccurrenceEdit,
+    removeOccurrences
+} from '@/domain/events/recurrence/editSeries';
+import type { EventDraft, LocalEvent, SeriesScope } from '@/schemas/events/event';
 
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
@@ -26,7 +33,27 @@ export function listEventsNearRange(orm: Orm, range: DayRange): Promise<LocalEve
     return shortEvents.unionAll(longEvents);
 }
 
-export function createEvent(transaction: Transaction, draft: EventDraft): Promise<void> {
-    const event = { ...draft, id: transaction.generateId(), extraStarts: [], exceptions: [], externalId: null };
-    return saveRecords(transaction, 'event', [event]);
+export function listAllEvents(orm: Orm): Promise<LocalEvent[]> {
+    return orm.select(eventColumns).from(eventTable).orderBy(spanStart);
+}
+
+export function createEvent(transaction: Transaction, draft: EventDraft, id = transaction.generateId()): Promise<void> {
+    return saveRecords(transaction, 'event', [buildLocalEvent(id, draft)]);
+}
+
+/** Applies `edit` to the stored version of `event`, or restores `event` if another device has deleted it. */
+export async function editEvent(transaction: Transaction, event: LocalEvent, edit: OccurrenceEdit): Promise<void> {
+    const storedEvent = (await findRecord(transaction.orm, 'event', event.id)) ?? event;
+    await saveRecords(transaction, 'event', editSeries(storedEvent, edit, transaction.generateId()));
+}
+
+export async function deleteOccurrences(
+    transaction: Transaction,
+    id: string,
+    originalStart: string,
+    scope: SeriesScope
+): Promise<void> {
+    const event = await findRecord(transaction.orm, 'event', id);
+    const remainder = event && removeOccurrences(event, originalStart, scope);
+    await (remainder ? saveRecords(transaction, 'event', [remainder]) : deleteRecords(transaction, 'event', [id]));
 }

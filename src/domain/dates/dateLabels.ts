@@ -57,6 +57,13 @@ export function formatTime(time: Time, clockFormat: ClockFormat): string {
     return clockFormat === '24h' ? time : dayjs(`2000-01-01T${time}`).format(i18n.t('dates.formats.time12h'));
 }
 
+/** "14:00" or "2 pm". */
+export function formatHour(hour: number, clockFormat: ClockFormat): string {
+    return dayjs('2000-01-01')
+        .hour(hour)
+        .format(clockFormat === '24h' ? 'HH:mm' : i18n.t('dates.formats.hour12h'));
+}
+
 /** "7 h 40 min", "2 h" or "45 min". */
 export function formatDuration(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);

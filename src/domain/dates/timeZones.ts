@@ -1,6 +1,7 @@
 // The only module that converts between time zones.
 // A "wall time" is a local date and time, encoded as the epoch milliseconds at which UTC shows the same fields.
 import memoize from 'lodash/memoize';
+import range from 'lodash/range';
 
 import { DAY_MS, SECOND_MS } from '@/constants/time';
 import type { Day, Instant, Time } from '@/schemas/fields';
@@ -10,8 +11,14 @@ export interface LocalDateTime {
     time: Time;
 }
 
-/** Offsets are cached at this interval, within which no zone changes its offset and changes it back. */
-const OFFSET_SAMPLE_INTERVAL_MS = 7 * DAY_MS;
+export interface OffsetChange {
+    epochMs: number;
+    offsetBefore: number;
+    offsetAfter: number;
+}
+
+/** Intl is slow on phones, so offsets are cached per interval. No zone changes its offset twice within one. */
+const OFFSET_INTERVAL_MS = 7 * DAY_MS;
 
 const getZoneFormatter = memoize(
     (timeZone: string) =>
@@ -36,15 +43,56 @@ function readOffset(epochMs: number, timeZone: string): number {
     return wallTime - Math.floor(epochMs / SECOND_MS) * SECOND_MS;
 }
 
-const getOffsetSampler = memoize((timeZone: string) =>
-    memoize((sampleIndex: number) => readOffset(sampleIndex * OFFSET_SAMPLE_INTERVAL_MS, timeZone))
+/** By zone and interval index: the offset throughout that interval, or NaN if it changes within it. */
+const intervalOffsets = new Map<string, Map<number, number>>();
+
+function getIntervalOffset(intervalIndex: number, timeZone: string): number {
+    const cachedOffset = intervalOffsets.get(timeZone)?.get(intervalIndex);
+    if (cachedOffset !== undefined) {
+        return cachedOffset;
+    }
+    const startOffset = readOffset(intervalIndex * OFFSET_INTERVAL_MS, timeZone);
+    const offset = startOffset === readOffset((intervalIndex + 1) * OFFSET_INTERVAL_MS, timeZone) ? startOffset : NaN;
+    intervalOffsets.set(
+        timeZone,
+        (intervalOffsets.get(timeZone) ?? new Map<number, number>()).set(intervalIndex, offset)
+    );
+    return offset;
+}
+
+/** Finds, to the second, the offset change within an interval that has one. */
+const findOffsetChange = memoize(
+    (intervalIndex: number, timeZone: string): OffsetChange => {
+        let earlier = intervalIndex * OFFSET_INTERVAL_MS;
+        let later = earlier + OFFSET_INTERVAL_MS;
+        const offsetBefore = readOffset(earlier, timeZone);
+        while (later - earlier > SECOND_MS) {
+            const middle = Math.floor((earlier + later) / 2 / SECOND_MS) * SECOND_MS;
+            [earlier, later] = readOffset(middle, timeZone) === offsetBefore ? [middle, later] : [earlier, middle];
+        }
+        return { epochMs: later, offsetBefore, offsetAfter: readOffset(later, timeZone) };
+    },
+    (intervalIndex, timeZone) => `${timeZone} ${intervalIndex}`
 );
 
 function getOffset(epochMs: number, timeZone: string): number {
-    const sampleOffset = getOffsetSampler(timeZone);
-    const sampleIndex = Math.floor(epochMs / OFFSET_SAMPLE_INTERVAL_MS);
-    const offset = sampleOffset(sampleIndex);
-    return offset === sampleOffset(sampleIndex + 1) ? offset : readOffset(epochMs, timeZone);
+    const intervalIndex = Math.floor(epochMs / OFFSET_INTERVAL_MS);
+    const offset = getIntervalOffset(intervalIndex, timeZone);
+    if (!Number.isNaN(offset)) {
+        return offset;
+    }
+    const change = findOffsetChange(intervalIndex, timeZone);
+    return epochMs < change.epochMs ? change.offsetBefore : change.offsetAfter;
+}
+
+/** Returns the offset at `fromMs`, as a change to itself, and then each change up to about `toMs`. */
+export function listOffsetChanges(timeZone: string, fromMs: number, toMs: number): OffsetChange[] {
+    const initialOffset = getOffset(fromMs, timeZone);
+    const changes = range(Math.floor(fromMs / OFFSET_INTERVAL_MS), Math.ceil(toMs / OFFSET_INTERVAL_MS), 1)
+        .filter((intervalIndex) => Number.isNaN(getIntervalOffset(intervalIndex, timeZone)))
+        .map((intervalIndex) => findOffsetChange(intervalIndex, timeZone))
+        .filter(({ epochMs }) => epochMs > fromMs);
+    return [{ epochMs: fromMs, offsetBefore: initialOffset, offsetAfter: initialOffset }, ...changes];
 }
 
 export function isValidTimeZone(timeZone: string): boolean {

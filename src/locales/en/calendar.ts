@@ -1,5 +1,13 @@
 export const calendar = {
     chooseMonth: 'Choose a month',
+    chooseMode: 'View',
+    currentMode: 'View: {{mode}}',
+    modes: { month: 'Month', week: 'Week', day: 'Day', year: 'Year', agenda: 'Agenda' },
+    previous: 'Previous',
+    next: 'Next',
+    weekNumber: 'W{{number}}',
+    addEventOn: 'Add an event on {{day}}',
+    agenda: { empty: 'Your coming events will be listed here, day by day.', shownUntil: 'Showing up to {{day}}' },
     goToToday: 'Go to today',
     previousYear: 'Previous year',
     nextYear: 'Next year',
@@ -35,6 +43,8 @@ export const calendar = {
         },
         submit: { event: 'Add event', task: 'Add task', reminder: 'Add reminder' },
         moreOptions: 'More options',
+        when: 'When',
+        keepAsText: 'Keep as text',
         date: 'Date',
         time: 'Time',
         addedOn: 'Added to {{day}}'

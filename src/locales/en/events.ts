@@ -16,6 +16,111 @@ export const events = {
         location: 'Location',
         notes: 'Notes'
     },
-    dayAndTime: '{{day}}, {{time}}',
+    untitled: 'Untitled event',
+    duplicate: 'Duplicate',
+    shareAsText: 'Share as text',
+    copyAsText: 'Copy as text',
+    copied: 'Copied',
+    scopes: {
+        editTitle: 'Save changes to',
+        deleteTitle: 'Delete',
+        this: 'This event',
+        following: 'This and following events',
+        all: 'All events'
+    },
+    alerts: {
+        title: 'Alert',
+        atStart: 'At the start',
+        before: '{{duration}} before',
+        after: '{{duration}} after the start',
+        onTheDay: 'On the day at {{time}}',
+        daysBefore_one: '1 day before at {{time}}',
+        daysBefore_other: '{{count}} days before at {{time}}'
+    },
+    repeat: {
+        title: 'Repeat',
+        never: 'Never',
+        imported: 'On its own schedule',
+        repeats: 'Repeating event',
+        custom: 'Custom repeat',
+        customOption: 'Custom…',
+        frequency: 'How often',
+        frequencies: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
+        interval: 'interval',
+        days: 'Days',
+        end: 'End',
+        endKinds: { never: 'No end', lastDay: 'Until a date', count: 'Set number' },
+        lastDay: 'Last day',
+        count: 'Times',
+        every: {
+            daily_one: 'Every day',
+            daily_other: 'Every {{count}} days',
+            weekly_one: 'Every week',
+            weekly_other: 'Every {{count}} weeks',
+            monthly_one: 'Every month',
+            monthly_other: 'Every {{count}} months',
+            yearly_one: 'Every year',
+            yearly_other: 'Every {{count}} years'
+        },
+        everyWeekday: 'Every weekday',
+        weekly: '{{cycle}} on {{weekdays}}',
+        monthly: '{{cycle}} {{day}}',
+        monthlyModes: {
+            date: 'on day {{dayOfMonth}}',
+            weekday: 'on the {{position}} {{weekday}}',
+            lastDay: 'on the last day'
+        },
+        ordinals: { first: 'first', second: 'second', third: 'third', fourth: 'fourth', last: 'last' },
+        until: '{{summary}}, until {{day}}',
+        times_one: '{{summary}}, once',
+        times_other: '{{summary}}, {{count}} times'
+    },
+    fileType: '.ics',
+    export: { title: 'Export events', empty: 'There are no events to export yet.' },
+    import: {
+        title: 'Import events',
+        introTitle: 'Bring your calendar',
+        introMessage:
+            'Export an .ics file from Google Calendar, Apple Calendar, Outlook or any other app, then choose it here.',
+        chooseFile: 'Choose a file',
+        chooseOtherFile: 'Choose another file',
+        reading: 'Reading the file…',
+        importing: 'Adding events…',
+        preview: 'Preview',
+        category: 'Add them to a category',
+        newCount_zero: 'No new events',
+        newCount_one: '1 new event',
+        newCount_other: '{{count, number}} new events',
+        unchangedCount_one: '1 event is already here',
+        unchangedCount_other: '{{count, number}} events are already here',
+        replaceCount_one: 'Update 1 event that differs',
+        replaceCount_other: 'Update {{count, number}} events that differ',
+        replaceHint: 'The file replaces changes you made here.',
+        submit_one: 'Import 1 event',
+        submit_other: 'Import {{count, number}} events',
+        finishedTitle_one: '1 event imported',
+        finishedTitle_other: '{{count, number}} events imported',
+        finishedMessage: 'Importing the same file again adds nothing twice.',
+        skipped: 'Left out',
+        skipReasons: {
+            malformed: 'This part of the file is damaged.',
+            notEvent: 'It is a to-do or journal entry, not an event.',
+            cancelled: 'It was cancelled.',
+            invalidDate: 'Its date is missing or does not exist.',
+            endBeforeStart: 'It ends before it starts.',
+            unknownTimeZone: 'Its time zone is not recognised.',
+            invalidRule: 'Its repeat rule could not be understood.',
+            tooFrequent: 'It repeats more than 24 times a day.',
+            textTooLong:
+                'Its title or location is over {{titleLimit, number}} characters, or its notes over {{bodyLimit, number}}.'
+        },
+        problems: {
+            notCalendar:
+                'That is not a calendar file, so nothing was imported. If you have a .zip, unpack it and choose the .ics inside.',
+            incomplete: 'That file is cut off before its end, so nothing was imported. Export it again.',
+            tooLarge: 'That file is over {{limit}} MB. Export fewer years or one calendar at a time.',
+            unreadable: 'That file could not be read, so nothing was imported.'
+        }
+    },
     timeZoneNotice: 'Times are in the event’s time zone, {{timeZone}}.'
 } as const;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { isValidTimeZone } from '@/domain/dates/timeZones';
+import { findRuleProblem } from '@/domain/events/recurrence/expandRule';
 import { bodySchema, daySchema, idSchema, instantSchema, shortTextSchema, titleSchema } from '@/schemas/fields';
 
 /** A day for an all-day event, an instant for a timed one. */
@@ -50,7 +51,13 @@ export const eventSchema = z
         timeZone: z.string().refine(isValidTimeZone, 'timeZone must be an IANA time zone'),
         categoryId: idSchema.nullable(),
         /** An RFC 5545 RRULE value, such as `FREQ=WEEKLY;BYDAY=MO`. */
-        repeatRule: z.string().nullable(),
+        repeatRule: z
+            .string()
+            .refine(
+                (rule) => findRuleProblem(rule) === null,
+                'repeatRule must be a valid RRULE with at most 24 occurrences a day'
+            )
+            .nullable(),
         /** Starts of occurrences in addition to those of `repeatRule` (RDATE in RFC 5545). */
         extraStarts: z.array(boundarySchema),
         exceptions: z.array(eventExceptionSchema),
@@ -60,6 +67,11 @@ export const eventSchema = z
         externalId: z.string().nullable()
     })
     .refine(isValidTiming, TIMING_ERROR);
+
+/** The occurrences of a series that an edit or deletion applies to. */
+export const seriesScopes = ['this', 'following', 'all'] as const;
+
+export type SeriesScope = (typeof seriesScopes)[number];
 
 /** An event, or a whole series, of the app's own calendar. */
 export type LocalEvent = z.infer<typeof eventSchema>;

@@ -7,10 +7,16 @@ import { daySchema, timeSchema } from '@/schemas/fields';
 
 const { title, allDay, timeZone, categoryId, location, notes, repeatRule, alerts } = eventSchema.shape;
 
-const localTimingShape = { allDay, startDay: daySchema, startTime: timeSchema, endDay: daySchema, endTime: timeSchema };
+const localTimingSchema = z.object({
+    allDay,
+    startDay: daySchema,
+    startTime: timeSchema,
+    endDay: daySchema,
+    endTime: timeSchema
+});
 
 /** An event's timing as the user enters it: wall times, and an inclusive `endDay` when `allDay` is true. */
-export type LocalTiming = Pick<EventFields, keyof typeof localTimingShape>;
+export type LocalTiming = z.infer<typeof localTimingSchema>;
 
 function isEndValid(timing: LocalTiming): boolean {
     if (timing.allDay || timing.startDay !== timing.endDay) {
@@ -21,7 +27,7 @@ function isEndValid(timing: LocalTiming): boolean {
 
 /** The fields of the event editor. */
 export const eventFieldsSchema = z
-    .object({ title, ...localTimingShape, timeZone, categoryId, location, notes, repeatRule, alerts })
+    .object({ title, ...localTimingSchema.shape, timeZone, categoryId, location, notes, repeatRule, alerts })
     .refine(isEndValid, { path: ['endDay'], error: () => i18n.t('validation.endBeforeStart') });
 
 export type EventFields = z.infer<typeof eventFieldsSchema>;

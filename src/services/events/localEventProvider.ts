@@ -1,29 +1,33 @@
 import { UNCATEGORIZED_COLOR } from '@/constants/palette';
-import { listEventsNearRange } from '@/database/events/eventRepository';
 import { eventTable } from '@/database/events/eventTable';
 import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
-import { doRangesOverlap } from '@/domain/dates/days';
-import { getEventPosition } from '@/domain/events/getEventPosition';
 import type { CalendarItemProvider } from '@/services/calendar/CalendarItemProvider';
+
+import { getOccurrencePath, listEventOccurrences } from './eventOccurrences';
 
 export const localEventProvider: CalendarItemProvider = {
     tables: [eventTable],
     async listItems(orm, { range, timeZone, categoriesById }) {
-        const events = await listEventsNearRange(orm, range);
-        const items = events.map((event) => {
-            const category = categoriesById.get(event.categoryId);
+        const occurrences = await listEventOccurrences(orm, range, timeZone);
+        return occurrences.map((occurrence) => {
+            const { allDay, firstDay, lastDay, startMinute, endMinute } = occurrence.position;
+            const category = categoriesById.get(occurrence.event.categoryId);
+            const path = getOccurrencePath(occurrence);
             return {
-                ...getEventPosition(event, timeZone),
-                key: event.id,
-                title: event.title,
-                subtitle: event.location,
+                allDay,
+                firstDay,
+                lastDay,
+                startMinute,
+                endMinute,
+                key: path,
+                path,
+                title: occurrence.details.title,
+                subtitle: occurrence.details.location,
                 color: category?.color ?? UNCATEGORIZED_COLOR,
                 tag: category?.name ?? null,
                 categoryName: category?.name ?? null,
-                calendarId: LOCAL_CALENDAR_ID,
-                path: `/events/${event.id}`
+                calendarId: LOCAL_CALENDAR_ID
             };
         });
-        return items.filter((item) => doRangesOverlap(item, range));
     }
 };
