@@ -3,6 +3,7 @@ import { editorOptions } from './screenOptions';
 import { DayScreen } from '@/screens/calendar/DayScreen';
 import { EditEventScreen } from '@/screens/events/EditEventScreen';
 import { EventScreen } from '@/screens/events/EventScreen';
+import { ImportEventsScreen } from '@/screens/events/ImportEventsScreen';
 import { NewEventScreen } from '@/screens/events/NewEventScreen';
 import { CategoriesScreen } from '@/screens/settings/CategoriesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -14,6 +15,7 @@ export const plannerScreens = {
     Event: { screen: EventScreen, linking: 'events/:id' },
     NewEvent: { screen: NewEventScreen, linking: 'events/new', options: editorOptions },
     EditEvent: { screen: EditEventScreen, linking: 'events/:id/edit', options: editorOptions },
+    ImportEvents: { screen: ImportEventsScreen, linking: 'settings/import-events' },
     NewTask: { screen: NewTaskScreen, linking: 'tasks/new', options: editorOptions },
     EditTask: { screen: EditTaskScreen, linking: 'tasks/:id', options: editorOptions },
     Settings: { screen: SettingsScreen, linking: 'settings' },

@@ -1,5 +1,7 @@
 import type { DocumentExchange, PickedDocument } from '@/platform/documents/DocumentExchange';
 
+import { createMemoryDocument } from '../../dev/node/createMemoryDocument';
+
 /** Records what the app exports, and answers the file picker with the file given to `setPickedFile`. */
 export function createTestDocumentExchange() {
     let pickedDocument: PickedDocument | null = null;
@@ -19,11 +21,7 @@ export function createTestDocumentExchange() {
     };
 
     function setPickedFile(name: string, content: Uint8Array) {
-        pickedDocument = {
-            name,
-            byteCount: content.length,
-            readBytes: async (offset, length) => new Uint8Array(content.subarray(offset, offset + length))
-        };
+        pickedDocument = createMemoryDocument(name, content);
     }
 
     return { ...exchange, exportedFiles, sharedTexts, copiedTexts, setPickedFile };
