@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { type DayEmphasis, DayNumber } from './DayNumber';
-
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatLongDay, formatWeekday } from '@/domain/dates/dateLabels';
@@ -9,8 +7,17 @@ import { getWeekday } from '@/domain/dates/days';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 
+import { type DayEmphasis, DayNumber } from './DayNumber';
+
+function getEmphasis(isToday: boolean, isSelected: boolean): DayEmphasis {
+    if (isToday) {
+        return isSelected ? 'today' : 'unselectedToday';
+    }
+    return isSelected ? 'selected' : 'none';
+}
+
 /** A weekday initial above a day number. */
-export function DayButton({ day, emphasis, onPress }: { day: Day; emphasis: DayEmphasis; onPress: () => void }) {
+export function DayButton({ day, selectedDay, onPress }: { day: Day; selectedDay: Day; onPress: () => void }) {
     const today = useToday();
     return (
         <Touchable
@@ -27,7 +34,7 @@ export function DayButton({ day, emphasis, onPress }: { day: Day; emphasis: DayE
             </Text>
             <DayNumber
                 day={day}
-                emphasis={emphasis}
+                emphasis={getEmphasis(day === today, day === selectedDay)}
                 size={32}
             />
         </Touchable>

@@ -16,16 +16,23 @@ import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
 const LETTER_WIDTH = 12;
 const YEAR_AND_CARET_WIDTH = 80;
 
-export function MonthTitle({ month, onMonthChange }: { month: Month; onMonthChange: (month: Month) => void }) {
+interface MonthTitleProps {
+    month: Month;
+    isYearOnly: boolean;
+    onMonthChange: (month: Month) => void;
+}
+
+export function MonthTitle({ month, isYearOnly, onMonthChange }: MonthTitleProps) {
     const { t } = useTranslation();
     const { size, onLayout } = useMeasuredSize();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const longName = formatMonthName(month);
     const isNarrow = size !== null && size.width < longName.length * LETTER_WIDTH + YEAR_AND_CARET_WIDTH;
+    const monthName = isNarrow ? formatMonthName(month, 'short') : longName;
     return (
         <View onLayout={onLayout}>
             <Touchable
-                aria-label={formatMonth(month)}
+                aria-label={isYearOnly ? String(getYear(month)) : formatMonth(month)}
                 accessibilityHint={t('calendar.chooseMonth')}
                 onPress={() => setIsPickerOpen(true)}
                 style={styles.button}
@@ -36,14 +43,14 @@ export function MonthTitle({ month, onMonthChange }: { month: Month; onMonthChan
                     numberOfLines={1}
                     style={styles.title}
                 >
-                    {isNarrow ? formatMonthName(month, 'short') : longName}{' '}
+                    {isYearOnly ? getYear(month) : `${monthName} `}
                     <Text
                         isCompact
                         variant="title"
                         weight="regular"
                         tone="textMuted"
                     >
-                        {getYear(month)}
+                        {!isYearOnly && getYear(month)}
                     </Text>
                 </Text>
                 <Icon

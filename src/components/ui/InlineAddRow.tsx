@@ -47,8 +47,7 @@ export function InlineAddRow({ label, onAdd }: InlineAddRowProps) {
                     onBlur={() => void submitTitle()}
                     returnKeyType="done"
                     submitBehavior="submit"
-                    // react-native-web does not read `submitBehavior`.
-                    blurOnSubmit={false}
+
                     style={styles.input}
                 />
                 <FieldError message={errorMessage} />

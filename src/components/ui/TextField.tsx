@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { FieldError } from './FieldError';
@@ -13,6 +13,8 @@ export interface TextFieldProps extends TextInputProps {
     frame?: 'box' | 'row';
     icon?: IconName;
     errorMessage?: string;
+    /** Drawn inside the frame, beneath the text. */
+    underlay?: ReactNode;
     containerStyle?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function TextField({
     frame = 'box',
     icon,
     errorMessage,
+    underlay,
     containerStyle,
     style,
     onFocus,
@@ -33,6 +36,7 @@ export function TextField({
     return (
         <View style={[frame === 'row' && styles.row, containerStyle]}>
             <View style={[styles.line, frame === 'box' && boxStyle]}>
+                {underlay}
                 {icon && (
                     <View style={styles.icon}>
                         <Icon

@@ -36,6 +36,8 @@ export function TextInput({ label, variant = 'body', style, ref, ...props }: Tex
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.accentText}
             keyboardAppearance={mode}
+            // react-native-web reads this older prop instead of `submitBehavior`.
+            blurOnSubmit={props.submitBehavior && props.submitBehavior === 'blurAndSubmit'}
             style={[
                 styles.input,
                 font,

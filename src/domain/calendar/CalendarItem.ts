@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
-import type { DayRange } from '@/domain/dates/days';
+import { type DayRange, isDayInRange, listDays } from '@/domain/dates/days';
 import type { Day } from '@/schemas/fields';
 
 /** The id of the app's own calendar. */
@@ -47,6 +47,20 @@ export function compareCalendarItems(first: CalendarItem, second: CalendarItem):
         first.startMinute - second.startMinute ||
         compareStrings(first.title, second.title)
     );
+}
+
+/** Returns the colour of the first of `items` on each day of `range` that has one. */
+export function mapDaysToColors(items: CalendarItem[], range: DayRange): Record<Day, string> {
+    const days = listDays(range);
+    const colorsByDay: Record<Day, string> = {};
+    for (const item of items) {
+        const itemDays =
+            item.firstDay === item.lastDay ? [item.firstDay] : days.filter((day) => isDayInRange(day, item));
+        for (const day of itemDays) {
+            colorsByDay[day] ??= item.color;
+        }
+    }
+    return colorsByDay;
 }
 
 /** Returns the minutes that an item covers on `day`, which must be one of its days. */

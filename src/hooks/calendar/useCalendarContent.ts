@@ -1,8 +1,9 @@
-import type { CalendarItem } from '@/domain/calendar/CalendarItem';
+import { type CalendarItem, mapDaysToColors } from '@/domain/calendar/CalendarItem';
 import type { DayRange } from '@/domain/dates/days';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useTimeZone } from '@/hooks/useClock';
+import type { Day } from '@/schemas/fields';
 import {
     type CalendarDetail,
     type CalendarFilter,
@@ -24,7 +25,18 @@ export function useCalendarItems(range: DayRange, detail: CalendarDetail): Calen
     return useDatabaseQuery({
         queryKey: ['calendarItems', range, filter, detail],
         tables: calendarItemTables,
-        query: (orm) => listCalendarItems(orm, range, filter, detail)
+        query: (orm) => listCalendarItems(orm, range, filter, detail),
+        keepsPreviousResult: true
+    });
+}
+
+/** Returns the colour of the first item of each day that has one. */
+export function useBusyDayColors(range: DayRange): Record<Day, string> | undefined {
+    const filter = useCalendarFilter();
+    return useDatabaseQuery({
+        queryKey: ['busyDayColors', range, filter],
+        tables: calendarItemTables,
+        query: async (orm) => mapDaysToColors(await listCalendarItems(orm, range, filter, 'overview'), range)
     });
 }
 

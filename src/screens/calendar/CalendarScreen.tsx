@@ -2,14 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarPages } from '@/components/calendar/CalendarPages';
+import { ModePill } from '@/components/calendar/ModePill';
 import { MonthTitle } from '@/components/calendar/MonthTitle';
 import { TodayButton } from '@/components/calendar/TodayButton';
-import { MonthPager } from '@/components/calendar/month/MonthPager';
+import { DayPager, type DaySegment } from '@/components/calendar/day/DayPager';
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { SearchButton } from '@/components/search/SearchButton';
+import { DetailPane } from '@/components/ui/DetailPane';
+import { IconButton } from '@/components/ui/IconButton';
+import { SplitView } from '@/components/ui/SplitView';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { formatLongDay } from '@/domain/dates/dateLabels';
 import { getMonth, type Month } from '@/domain/dates/months';
+import { useCalendarCursor } from '@/hooks/calendar/useCalendarCursor';
+import { useUpdateSettings } from '@/hooks/settings/useSetting';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 
@@ -17,43 +26,86 @@ export function CalendarScreen() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
+    const { isWide, hasTwoPanes } = useLayout();
+    const updateSettings = useUpdateSettings();
+    const cursor = useCalendarCursor();
+    const { day, showDay } = cursor;
+    const [segment, setSegment] = useState<DaySegment>('overview');
     const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
-    // Null follows today, also across midnight.
-    const [browsedDay, setBrowsedDay] = useState<Day | null>(null);
-    const visibleDay = browsedDay ?? today;
 
-    const showMonth = (month: Month) => setBrowsedDay(month === getMonth(today) ? null : `${month}-01`);
-    const openDay = useCallback((day: Day) => navigation.navigate('Day', { day }), [navigation]);
+    const stepPeriod = (step: number) => cursor.showPeriod(cursor.periods.getIndex(day) + step);
+    const showMonth = useCallback(
+        (month: Month) => showDay(month === getMonth(today) ? null : `${month}-01`),
+        [showDay, today]
+    );
+    const openDayScreen = useCallback((openedDay: Day) => navigation.navigate('Day', { day: openedDay }), [navigation]);
+    const openMonth = useCallback(
+        (month: Month) => {
+            showMonth(month);
+            updateSettings({ calendarMode: 'month' });
+        },
+        [showMonth, updateSettings]
+    );
 
-    return (
-        <TabScreen
-            background="surface"
-            title={
-                <MonthTitle
-                    month={getMonth(visibleDay)}
-                    onMonthChange={showMonth}
-                />
-            }
-            actions={
-                <>
-                    {browsedDay && <TodayButton onPress={() => setBrowsedDay(null)} />}
-                    <SearchButton />
-                </>
-            }
-            addButton={{ label: t('calendar.quickAdd.title'), onPress: () => setIsQuickAddOpen(true) }}
-        >
-            <MonthPager
-                month={getMonth(visibleDay)}
-                onMonthChange={showMonth}
-                onOpenDay={openDay}
-            />
-            <AdBanner />
-            {isQuickAddOpen && (
-                <QuickAddSheet
-                    day={visibleDay}
-                    onClose={() => setIsQuickAddOpen(false)}
+    const actions = (
+        <>
+            {!cursor.isOnToday && <TodayButton onPress={cursor.showToday} />}
+            {isWide && (
+                <IconButton
+                    icon="chevron-left"
+                    label={t('calendar.previous')}
+                    onPress={() => stepPeriod(-1)}
                 />
             )}
-        </TabScreen>
+            {isWide && (
+                <IconButton
+                    icon="chevron-right"
+                    label={t('calendar.next')}
+                    onPress={() => stepPeriod(1)}
+                />
+            )}
+            <SearchButton />
+            <ModePill />
+        </>
+    );
+    const dayPane = (
+        <DetailPane title={formatLongDay(day, today)}>
+            <DayPager
+                day={day}
+                segment={segment}
+                onDayChange={showDay}
+                onSegmentChange={setSegment}
+            />
+        </DetailPane>
+    );
+    return (
+        <SplitView detail={dayPane}>
+            <TabScreen
+                background="surface"
+                title={
+                    <MonthTitle
+                        month={getMonth(day)}
+                        isYearOnly={cursor.mode === 'year'}
+                        onMonthChange={cursor.mode === 'year' ? openMonth : showMonth}
+                    />
+                }
+                actions={actions}
+                addButton={{ label: t('calendar.quickAdd.title'), onPress: () => setIsQuickAddOpen(true) }}
+            >
+                <CalendarPages
+                    cursor={cursor}
+                    selectedDay={hasTwoPanes ? day : undefined}
+                    onOpenDay={hasTwoPanes ? showDay : openDayScreen}
+                    onOpenMonth={openMonth}
+                />
+                <AdBanner />
+                {isQuickAddOpen && (
+                    <QuickAddSheet
+                        day={day}
+                        onClose={() => setIsQuickAddOpen(false)}
+                    />
+                )}
+            </TabScreen>
+        </SplitView>
     );
 }

@@ -21,6 +21,7 @@ interface MonthCellProps {
     today: Day;
     width: number;
     isInMonth: boolean;
+    isSelected: boolean;
     itemCount: number;
     taskCount: number;
     markers: DayMarker[] | undefined;
@@ -39,7 +40,7 @@ function describeCell({ day, today, itemCount, taskCount, markers = [] }: MonthC
 }
 
 export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
-    const { day, today, width, isInMonth, taskCount, markers = [], onOpenDay } = props;
+    const { day, today, width, isInMonth, isSelected, taskCount, markers = [], onOpenDay } = props;
     const styles = useStyles();
     const markerCapacity = Math.floor((width - (taskCount > 0 ? TASK_COUNT_WIDTH : 0)) / (MARKER_SIZE + MARKER_GAP));
     const plainEmphasis = isInMonth ? 'none' : 'muted';
@@ -52,6 +53,7 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
                 styles.cell,
                 !isInMonth && styles.outsideMonth,
                 day === today && styles.today,
+                isSelected && styles.selected,
                 pressed && styles.pressed
             ]}
         >
@@ -100,6 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     },
     outsideMonth: { backgroundColor: `${colors.background}80` },
     today: { backgroundColor: colors.todayBackground },
+    selected: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
     pressed: { backgroundColor: colors.surfaceMuted },
     footer: { height: FOOTER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: MARKER_GAP }
 }));

@@ -19,10 +19,11 @@ interface MonthGridProps {
     month: Month;
     width: number;
     height: number;
+    selectedDay: Day | undefined;
     onOpenDay: (day: Day) => void;
 }
 
-export const MonthGrid = memo(function MonthGrid({ month, width, height, onOpenDay }: MonthGridProps) {
+export const MonthGrid = memo(function MonthGrid({ month, width, height, selectedDay, onOpenDay }: MonthGridProps) {
     const weekStart = useSetting('weekStart');
     const showWeekNumbers = useSetting('showWeekNumbers');
     const { fontScale } = useWindowDimensions();
@@ -39,6 +40,7 @@ export const MonthGrid = memo(function MonthGrid({ month, width, height, onOpenD
             days={days}
             content={content}
             metrics={metrics}
+            selectedDay={selectedDay}
             hasWeekNumber={showWeekNumbers}
             onOpenDay={onOpenDay}
         />

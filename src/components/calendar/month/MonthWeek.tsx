@@ -19,12 +19,13 @@ interface MonthWeekProps {
     days: Day[];
     content: MonthContent;
     metrics: MonthMetrics;
+    selectedDay: Day | undefined;
     hasWeekNumber: boolean;
     onOpenDay: (day: Day) => void;
 }
 
 /** One row of the grid. Items lie in a layer above the cells, so that a bar can span several days. */
-export function MonthWeek({ month, days, content, metrics, hasWeekNumber, onOpenDay }: MonthWeekProps) {
+export function MonthWeek({ month, days, content, metrics, selectedDay, hasWeekNumber, onOpenDay }: MonthWeekProps) {
     const styles = useStyles();
     const today = useToday();
     const { cellWidth, headerHeight, laneHeight, laneCount } = metrics;
@@ -59,6 +60,7 @@ export function MonthWeek({ month, days, content, metrics, hasWeekNumber, onOpen
                         day={day}
                         today={today}
                         width={cellWidth}
+                        isSelected={day === selectedDay}
                         isInMonth={getMonth(day) === month}
                         itemCount={items.filter((item) => isDayInRange(day, item)).length}
                         taskCount={content.undoneTaskCounts[day] ?? 0}

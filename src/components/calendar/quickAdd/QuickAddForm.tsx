@@ -1,17 +1,23 @@
 import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryChips } from '@/components/settings/CategoryChips';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { ChipRow } from '@/components/ui/ChipRow';
-import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { parseQuickAddLine } from '@/domain/calendar/parseQuickAddLine';
+import { resolveQuickAddTiming, type TimingCorrection } from '@/domain/calendar/resolveQuickAddTiming';
+import type { QuickAddEntry } from '@/hooks/calendar/QuickAddTarget';
 import { useEventQuickAdd } from '@/hooks/events/useEventQuickAdd';
 import { useReminderQuickAdd } from '@/hooks/reminders/useReminderQuickAdd';
 import { useTaskQuickAdd } from '@/hooks/tasks/useTaskQuickAdd';
+import { useAppServices } from '@/hooks/useAppServices';
+import { useToday } from '@/hooks/useClock';
 import { type Day, titleSchema } from '@/schemas/fields';
+
+import { HighlightedLine } from './HighlightedLine';
+import { TimingChips } from './TimingChips';
 
 interface QuickAddFormProps {
     form: UseFormReturn<{ line: string }>;
@@ -22,13 +28,28 @@ interface QuickAddFormProps {
 
 export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormProps) {
     const { t } = useTranslation();
+    const today = useToday();
+    const { isMonthFirst } = useAppServices().platform.localePreferences;
     const target = { event: useEventQuickAdd(), task: useTaskQuickAdd(), reminder: useReminderQuickAdd() }[kind];
-    const [startDay, setStartDay] = useState(defaultDay);
+    const line = useWatch({ control: form.control, name: 'line' });
+    const [isPlainText, setIsPlainText] = useState(false);
+    const [correction, setCorrection] = useState<TimingCorrection>({});
     const [categoryIds, setCategoryIds] = useState<Partial<Record<typeof kind, string>>>({});
-    const buildEntry = () => ({ title: form.getValues('line').trim(), startDay, categoryId: categoryIds[kind] });
+
+    const parsed = isPlainText
+        ? { title: line.trim(), timing: {}, spans: [] }
+        : parseQuickAddLine(line, { today, isMonthFirst });
+    const timing = resolveQuickAddTiming(parsed.timing, correction, defaultDay);
+    const entry: QuickAddEntry = {
+        // A task has no time, so a line that names one stays whole as its title.
+        title: kind === 'task' && !timing.allDay ? line.trim() : parsed.title,
+        startDay: timing.startDay,
+        endDay: timing.endDay,
+        ...(!timing.allDay && { startTime: timing.startTime, endTime: timing.endTime }),
+        categoryId: categoryIds[kind]
+    };
 
     const addEntry = form.handleSubmit(async () => {
-        const entry = buildEntry();
         const message = titleSchema.safeParse(entry.title).error?.issues[0]?.message;
         if (message) {
             form.setError('line', { message });
@@ -39,26 +60,34 @@ export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormPr
 
     function openEditor() {
         onClose();
-        target.openEditor(buildEntry());
+        target.openEditor(entry);
     }
 
     return (
         <>
             <FormTextField
                 autoFocus
+                multiline
                 control={form.control}
                 name="line"
                 label={t('calendar.quickAdd.input')}
+                placeholder={t(`calendar.quickAdd.placeholders.${kind}`)}
+                underlay={
+                    <HighlightedLine
+                        line={line}
+                        spans={parsed.spans}
+                    />
+                }
                 returnKeyType="done"
+                submitBehavior="blurAndSubmit"
                 onSubmitEditing={() => void addEntry()}
             />
-            <ChipRow label={t('calendar.quickAdd.date')}>
-                <DateField
-                    label={t('calendar.quickAdd.date')}
-                    value={startDay}
-                    onChange={setStartDay}
-                />
-            </ChipRow>
+            <TimingChips
+                kind={kind}
+                timing={timing}
+                onCorrect={(fields) => setCorrection({ ...correction, ...fields })}
+                onKeepAsText={parsed.spans.length > 0 ? () => setIsPlainText(true) : undefined}
+            />
             {kind !== 'reminder' && (
                 <CategoryChips
                     kind={kind}
@@ -74,6 +103,7 @@ export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormPr
                 />
                 <Button
                     label={t(`calendar.quickAdd.submit.${kind}`)}
+                    isDisabled={form.formState.isSubmitting}
                     onPress={() => void addEntry()}
                 />
             </ButtonRow>

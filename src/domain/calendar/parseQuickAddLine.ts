@@ -1,0 +1,99 @@
+import type { ParsedComponents, ParsedResult } from 'chrono-node';
+import { casual, GB } from 'chrono-node/en';
+
+import { DAY_FORMAT } from '@/domain/dates/days';
+import { dayjs } from '@/lib/dayjs';
+import type { Day, Time } from '@/schemas/fields';
+
+export interface QuickAddTiming {
+    startDay?: Day;
+    startTime?: Time;
+    endDay?: Day;
+    endTime?: Time;
+}
+
+/** Character offsets in the line; `end` is exclusive. */
+export interface TextSpan {
+    start: number;
+    end: number;
+}
+
+interface ParseOptions {
+    today: Day;
+    isMonthFirst: boolean;
+}
+
+/** Without one of these, a match is an ordinary word: "sun cream", "March for science", "film night". */
+const UNAMBIGUOUS_DATE =
+    /\d|\b(today|tonight|tomorrow|tmrw?|yesterday|noon|midday|midnight|next \w+|in an? \w+|(mon|tues|wednes|thurs|fri|satur|sun)day|(on|this) (mon|tue|wed|thu|fri|sat|sun))/i;
+/** Matches that are amounts rather than dates: "for 2 hours", "5 m". */
+const DURATION = /^(for |the |a |an )?[\d.]* ?(s|m|h|d|w|y|sec|second|min|minute|hr|hour|day|week|month|year)s?$/i;
+const LEADING_PREPOSITION = /\b(on|at|by|from|for|due|until)\s+$/i;
+/** chrono attaches these words to a date beside them, as in "Film night Friday". */
+const LEADING_NOUN = /^(morning|afternoon|evening|night|weekend)\s+/i;
+/** "At 3" means the afternoon up to this hour. */
+const LAST_AFTERNOON_HOUR = 6;
+
+function isIntendedDate(result: ParsedResult, line: string): boolean {
+    const isPossessive = /^['’]s\b/.test(line.slice(result.index + result.text.length));
+    const isYearWithoutDay =
+        result.start.isCertain('year') && !result.start.isCertain('day') && !/\b(next|in)\b/i.test(result.text);
+    return UNAMBIGUOUS_DATE.test(result.text) && !DURATION.test(result.text) && !isPossessive && !isYearWithoutDay;
+}
+
+function readDay(components: ParsedComponents): Day {
+    return dayjs(components.date()).format(DAY_FORMAT);
+}
+
+function readTime(components: ParsedComponents, text: string): Time | undefined {
+    if (!components.isCertain('hour') && !/noon|midday|midnight/i.test(text.replace(/afternoon/gi, ''))) {
+        return undefined;
+    }
+    const time = dayjs(components.date());
+    const isAfternoon =
+        !components.isCertain('meridiem') &&
+        time.hour() > 0 &&
+        time.hour() <= LAST_AFTERNOON_HOUR &&
+        !/\b0\d[:.]/.test(text);
+    return time.add(isAfternoon ? 12 : 0, 'hour').format('HH:mm');
+}
+
+function readTiming({ start, end, text }: ParsedResult): QuickAddTiming {
+    const hasDay = (['day', 'weekday', 'month', 'year'] as const).some((component) => start.isCertain(component));
+    return {
+        startDay: hasDay ? readDay(start) : undefined,
+        startTime: readTime(start, text),
+        endDay: hasDay && end ? readDay(end) : undefined,
+        endTime: end ? readTime(end, text) : undefined
+    };
+}
+
+function getSpan({ index, text }: ParsedResult, line: string): TextSpan {
+    const nounLength = LEADING_NOUN.exec(text)?.[0].length;
+    const prepositionLength = LEADING_PREPOSITION.exec(line.slice(0, index))?.[0].length ?? 0;
+    return { start: index + (nounLength ?? -prepositionLength), end: index + text.length };
+}
+
+/** Splits a line such as "Dentist tomorrow 3pm" into a title, a timing and the spans that gave the timing. */
+export function parseQuickAddLine(line: string, { today, isMonthFirst }: ParseOptions) {
+    const parser = isMonthFirst ? casual : GB;
+    const results = parser
+        .parse(line, dayjs(today).toDate(), { forwardDate: true })
+        .filter((result) => isIntendedDate(result, line));
+
+    const timing: QuickAddTiming = {};
+    const spans: TextSpan[] = [];
+    let title = line;
+    // The last day and the last time count; earlier ones, as in "Move Monday call to Friday", stay in the title.
+    for (const result of results.reverse()) {
+        const { startDay, startTime, endDay, endTime } = readTiming(result);
+        if ((startDay && timing.startDay) || (startTime && timing.startTime)) {
+            continue;
+        }
+        Object.assign(timing, startDay && { startDay, endDay }, startTime && { startTime, endTime });
+        const span = getSpan(result, line);
+        spans.unshift(span);
+        title = `${title.slice(0, span.start)} ${title.slice(span.end)}`;
+    }
+    return { title: title.replace(/\s+/g, ' ').replace(/^[ ,]+|[ ,]+$/g, ''), timing, spans };
+}
