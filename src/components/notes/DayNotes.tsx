@@ -1,5 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NoteTile } from './NoteTile';
+
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { spacing } from '@/constants/layout';
+import { useNotesOfDay } from '@/hooks/notes/useNoteQueries';
 import type { Day } from '@/schemas/fields';
 
-export function DayNotes(props: { day: Day }) {
-    return null;
+export function DayNotes({ day }: { day: Day }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const notes = useNotesOfDay(day);
+    if (notes.length === 0) {
+        return null;
+    }
+    return (
+        <View style={styles.section}>
+            <SectionTitle title={t('notes.title')} />
+            {notes.map((note) => (
+                <NoteTile
+                    key={note.id}
+                    note={note}
+                    layout="list"
+                    onOpen={() => navigation.navigate('Note', { id: note.id })}
+                />
+            ))}
+        </View>
+    );
 }
+
+const styles = StyleSheet.create({ section: { gap: spacing.gap } });

@@ -10,10 +10,16 @@ CREATE TABLE notes (
     updated_at TEXT NOT NULL,
     trashed_at TEXT,
     conflict_origin TEXT,
+    sort_title TEXT NOT NULL,
     search_text TEXT NOT NULL,
     body TEXT NOT NULL
 );
-CREATE INDEX notes_day ON notes (day);
+CREATE INDEX notes_day ON notes (trashed_at, day, updated_at);
+CREATE INDEX notes_folder ON notes (trashed_at, folder_id, pinned, updated_at);
+CREATE INDEX notes_tags ON notes (trashed_at, tags);
+CREATE INDEX notes_newest ON notes (trashed_at, pinned, updated_at);
+CREATE INDEX notes_oldest ON notes (trashed_at, pinned DESC, updated_at);
+CREATE INDEX notes_title ON notes (trashed_at, pinned DESC, sort_title);
 
 CREATE TABLE folders (
     id TEXT PRIMARY KEY NOT NULL,

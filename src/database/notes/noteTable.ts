@@ -16,6 +16,7 @@ export const noteTable = sqliteTable('notes', {
     updatedAt: text('updated_at').notNull(),
     trashedAt: text('trashed_at'),
     conflictOrigin: text('conflict_origin', { mode: 'json' }).$type<ConflictOrigin>(),
+    sortTitle: text('sort_title').notNull(),
     searchText: text('search_text').notNull(),
     body: text('body').notNull()
 });
@@ -23,5 +24,9 @@ export const noteTable = sqliteTable('notes', {
 export const noteSyncedTable = defineSyncedTable({
     table: noteTable,
     schema: noteSchema,
-    buildRow: (note) => ({ ...note, searchText: normalizeSearchText(note.title, note.body, ...note.tags) })
+    buildRow: (note) => ({
+        ...note,
+        sortTitle: normalizeSearchText(note.title.trim()),
+        searchText: normalizeSearchText(note.title, note.body, ...note.tags)
+    })
 });

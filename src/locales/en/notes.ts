@@ -1,4 +1,107 @@
 export const notes = {
     title: 'Notes',
-    empty: { title: 'Create your first note', message: 'Lists, ideas and lecture notes, sorted by folder and tag.' }
+    note: 'Note',
+    new: 'New note',
+    untitled: 'Untitled',
+    search: 'Search notes',
+    searchFolder: 'Search this folder',
+    empty: { title: 'Create your first note', message: 'Lists, ideas and lecture notes, sorted by folder and tag.' },
+    emptyFolder: { title: 'No notes in this folder', message: 'Write a note here, or move one in from its menu.' },
+    noMatches: { title: 'No notes found', message: 'Check the spelling, or try another word or tag.' },
+    noSelection: { title: 'No note open', message: 'Choose a note to read it here, or start a new one.' },
+    sections: { pinned: 'Pinned', folders: 'Folders' },
+    layouts: { grid: 'Show as grid', list: 'Show as list' },
+    sort: 'Sort',
+    sortTitle: 'Sort notes',
+    orders: { newest: 'Recent', oldest: 'Oldest first', title: 'A to Z' },
+    actions: {
+        menu: 'Note options',
+        pin: 'Pin',
+        unpin: 'Unpin',
+        move: 'Move to folder',
+        share: 'Share text',
+        copy: 'Copy text',
+        trash: 'Move to trash',
+        edit: 'Edit text'
+    },
+    moved: 'Note moved',
+    copied: 'Text copied',
+    fields: {
+        title: 'Title',
+        body: 'Note text',
+        bodyPlaceholder: 'Start writing',
+        details: 'Note details',
+        withValue: '{{field}}: {{value}}',
+        folder: 'Folder',
+        category: 'Category',
+        day: 'Day',
+        addDay: 'Add a day',
+        removeDay: 'Remove the day'
+    },
+    format: {
+        toolbar: 'Formatting',
+        heading: 'Heading',
+        bold: 'Bold',
+        italic: 'Italic',
+        bulletList: 'Bulleted list',
+        numberedList: 'Numbered list',
+        checklist: 'Checklist'
+    },
+    tags: {
+        title: 'Tags',
+        label: '#{{tag}}',
+        filter: 'Filter by tag',
+        field: 'Add a tag',
+        selected: 'On this note',
+        suggestions: 'Suggestions'
+    },
+    folders: {
+        new: 'New folder',
+        name: 'Folder name',
+        nameTaken: 'There is already a folder with this name here.',
+        none: 'No folder',
+        menu: 'Folder options',
+        rename: 'Rename folder',
+        move: 'Move folder',
+        delete: 'Delete folder',
+        deleteHint: 'Its notes and folders move up a level',
+        moved: 'Folder moved',
+        deleted: 'Folder deleted'
+    },
+    trash: {
+        title: 'Trash',
+        hint: 'Notes are deleted for good after {{count}} days.',
+        notice: 'This note is in the trash.',
+        daysLeft_one: '{{count}} day left',
+        daysLeft_other: '{{count}} days left',
+        empty: { title: 'The trash is empty', message: 'Notes you delete wait here for {{count}} days.' },
+        trashed: 'Moved to trash',
+        restore: 'Restore',
+        restoreNote: 'Restore {{title}}',
+        restored: 'Note restored',
+        deleteNote: 'Delete {{title}} for good',
+        deleted: 'Note deleted',
+        clear: 'Empty',
+        confirmClear: {
+            title: 'Empty the trash?',
+            message: 'Every note in it will be deleted for good.',
+            confirm: 'Empty trash'
+        }
+    },
+    conflict: {
+        label: 'Conflict copy',
+        notice: 'Conflict copy: this text was changed in two places at once.',
+        compare: 'Compare',
+        title: 'Compare versions',
+        explanation: 'This text was changed in two places at once, so both versions were saved. Choose what to keep.',
+        originMissing: 'The original was deleted while this text was being changed.',
+        origins: { note: 'In the note now', diaryEntry: 'In the diary now', dayPage: 'On the day page now' },
+        openOrigin: 'Open original',
+        noText: 'No text',
+        keepOrigin: 'Keep the original',
+        keepCopy: 'Keep the copy',
+        keepBoth: 'Keep both',
+        discardCopy: 'Discard the copy',
+        resolved: { origin: 'Kept the original', copy: 'Kept the copy', both: 'The copy is now its own note' }
+    }
 } as const;

@@ -1,8 +1,36 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { purgeExpiredNotes } from '@/database/notes/noteRepository';
+import { logError } from '@/lib/logError';
+import { type NotePreferences, notePreferencesSchema } from '@/schemas/notes/notePreferences';
 import type { AreaServices, CoreServices } from '@/services/CoreServices';
 import type { SyncServices } from '@/services/sync/SyncServices';
+import { loadPersistedStore } from '@/stores/loadPersistedStore';
 
-export interface NoteServices extends AreaServices {}
+export interface NoteServices extends AreaServices {
+    preferencesStore: StoreApi<NotePreferences>;
+}
+
+/** Purges the trash now and at the start of each day. Returns a function that stops. */
+function startTrashPurge({ database, clockStore }: CoreServices): () => void {
+    function purgeTrash() {
+        database.runTransaction(purgeExpiredNotes).catch((error) => logError('Purging the trash', error));
+    }
+
+    purgeTrash();
+    return clockStore.subscribe((clock, previousClock) => {
+        if (clock.today !== previousClock.today) {
+            purgeTrash();
+        }
+    });
+}
 
 export async function createNoteServices(core: CoreServices, sync: SyncServices): Promise<NoteServices> {
-    return { startBackgroundWork: () => () => undefined };
+    const { keyValueStore } = core.platform;
+    const preferencesStore = await loadPersistedStore<NotePreferences>(keyValueStore, {
+        key: 'notePreferences',
+        schema: notePreferencesSchema,
+        defaults: { layout: 'grid', order: 'newest' }
+    });
+    return { preferencesStore, startBackgroundWork: () => startTrashPurge(core) };
 }

@@ -1,0 +1,95 @@
+import { type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoteContent } from './NoteContent';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { useNoteActions } from '@/hooks/notes/useNoteActions';
+import { useNoteDraft } from '@/hooks/notes/useNoteDraft';
+import { useShowToast } from '@/hooks/ui/useShowToast';
+import { useAppServices } from '@/hooks/useAppServices';
+import { logError } from '@/lib/logError';
+import type { NoteParams } from '@/schemas/notes/noteParams';
+
+interface NoteDetailProps {
+    /** Read once, so give the component the note's id as its `key`. */
+    params: NoteParams;
+    /** A screen or a pane. */
+    Frame: ComponentType<{ title: string; actions?: ReactNode; children: ReactNode }>;
+    onClose: () => void;
+}
+
+export function NoteDetail({ params, Frame, onClose }: NoteDetailProps) {
+    const { t } = useTranslation();
+    const { shareText, copyText } = useAppServices().platform.documentExchange;
+    const showToast = useShowToast();
+    const { trashNote } = useNoteActions();
+    const editor = useNoteDraft(params);
+    const { draft: note, isLoaded, isStored } = editor;
+    if (!isLoaded) {
+        return null;
+    }
+
+    async function shareNote() {
+        try {
+            await (shareText ?? copyText)(`${note.title}\n\n${note.body}`.trim());
+            if (!shareText) {
+                showToast({ text: t('notes.copied') });
+            }
+        } catch (error) {
+            logError(`Sharing note ${note.id}`, error);
+            showToast({ text: t('common.errors.actionFailed'), isError: true });
+        }
+    }
+
+    async function handleTrash() {
+        await editor.saveDraft();
+        onClose();
+        trashNote(note.id);
+    }
+
+    const actions = (
+        <>
+            <IconButton
+                icon={note.pinned ? 'pin' : 'pin-outline'}
+                variant={note.pinned ? 'selected' : 'filled'}
+                label={note.pinned ? t('notes.actions.unpin') : t('notes.actions.pin')}
+                onPress={() => editor.updateDraft({ pinned: !note.pinned })}
+            />
+            <IconButton
+                icon={shareText ? 'share' : 'copy'}
+                label={shareText ? t('notes.actions.share') : t('notes.actions.copy')}
+                isDisabled={!isStored}
+                onPress={() => void shareNote()}
+            />
+            <IconButton
+                icon="trash-2"
+                tone="danger"
+                label={t('notes.actions.trash')}
+                isDisabled={!isStored}
+                onPress={() => void handleTrash()}
+            />
+        </>
+    );
+    if (!isStored && params.mode !== 'new') {
+        return (
+            <Frame title={t('notes.note')}>
+                <EmptyState
+                    icon="compass"
+                    title={t('common.errors.notFound.title')}
+                    message={t('common.errors.notFound.message')}
+                    action={{ label: t('common.close'), onPress: onClose }}
+                />
+            </Frame>
+        );
+    }
+    return (
+        <Frame
+            title={t('notes.note')}
+            actions={note.trashedAt ? null : actions}
+        >
+            <NoteContent editor={editor} />
+        </Frame>
+    );
+}

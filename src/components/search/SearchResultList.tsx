@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SearchResultRow } from './SearchResultRow';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { KeyboardAwareListScroller } from '@/components/ui/KeyboardAwareListScroller';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { TextButton } from '@/components/ui/TextButton';
+import { sizes, spacing } from '@/constants/layout';
+import type { SearchKind } from '@/domain/search/SearchResult';
+import { useSearchGroups } from '@/hooks/search/useSearchGroups';
+
+interface SearchResultListProps {
+    terms: string[];
+    /** Null lists every kind. */
+    selectedKind: SearchKind | null;
+    onSelectKind: (kind: SearchKind) => void;
+}
+
+export function SearchResultList({ terms, selectedKind, onSelectKind }: SearchResultListProps) {
+    const { t } = useTranslation();
+    const { groups, matchedTerms, loadMore } = useSearchGroups(terms, selectedKind);
+    // A row without a result is the heading of its group.
+    const rows = groups.flatMap((group) => [null, ...group.results].map((result) => ({ group, result })));
+    const emptyState = matchedTerms.length > 0 ? 'noResults' : 'prompt';
+    return (
+        <FlashList
+            data={rows}
+            keyExtractor={({ group, result }) => `${group.kind}:${result?.id}`}
+            getItemType={({ result }) => (result ? 'result' : 'heading')}
+            renderItem={({ item: { group, result } }) =>
+                result ? (
+                    <SearchResultRow
+                        kind={group.kind}
+                        result={result}
+                        terms={matchedTerms}
+                    />
+                ) : (
+                    <View style={styles.heading}>
+                        <SectionTitle title={t(`search.kinds.${group.kind}`)}>
+                            {group.hasMore && !selectedKind && (
+                                <TextButton
+                                    variant="secondary"
+                                    label={t('search.seeAll')}
+                                    onPress={() => onSelectKind(group.kind)}
+                                />
+                            )}
+                        </SectionTitle>
+                    </View>
+                )
+            }
+            ListEmptyComponent={
+                <View style={styles.empty}>
+                    <EmptyState
+                        icon="search"
+                        title={t(`search.${emptyState}.title`)}
+                        message={t(`search.${emptyState}.message`)}
+                    />
+                </View>
+            }
+            onEndReached={loadMore}
+            keyboardDismissMode="on-drag"
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderScrollComponent={KeyboardAwareListScroller}
+            contentContainerStyle={styles.list}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { paddingHorizontal: spacing.gutter, paddingBottom: sizes.addButtonClearance },
+    heading: { minHeight: 40, justifyContent: 'center' },
+    empty: { paddingTop: spacing.section }
+});

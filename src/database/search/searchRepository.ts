@@ -1,0 +1,67 @@
+import { desc, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { Orm } from '../Database';
+import { dayPageTable } from '../calendar/dayPageTable';
+import { diaryEntryTable } from '../diary/diaryEntryTable';
+import { eventTable } from '../events/eventTable';
+import { taskTable } from '../tasks/taskTable';
+
+import type { SearchQuery } from './SearchQuery';
+import { matchSearchTerms } from './matchSearchTerms';
+
+import { getEventPosition } from '@/domain/events/getEventPosition';
+import type { SearchResult } from '@/domain/search/SearchResult';
+import type { Day } from '@/schemas/fields';
+
+/** A sort key for a column of days or instants that puts the values nearest to `today` first. */
+export function orderByDistance(column: SQLiteColumn, today: Day): SQL {
+    return sql`abs(julianday(${column}) - julianday(${today}))`;
+}
+
+export async function searchEvents(orm: Orm, { terms, limit, today, timeZone }: SearchQuery): Promise<SearchResult[]> {
+    const { id, title, allDay, start, end, location, notes, searchText } = eventTable;
+    const events = await orm
+        .select({ id, title, allDay, start, end, location, notes })
+        .from(eventTable)
+        .where(matchSearchTerms(searchText, terms))
+        .orderBy(orderByDistance(start, today))
+        .limit(limit);
+    return events.map((event) => ({
+        id: event.id,
+        title: event.title,
+        text: `${event.location}\n${event.notes}`,
+        day: getEventPosition(event, timeZone).firstDay,
+        path: `/events/${event.id}`
+    }));
+}
+
+export async function searchTasks(orm: Orm, { terms, limit, today }: SearchQuery): Promise<SearchResult[]> {
+    const { id, title, note, day, searchText } = taskTable;
+    const tasks = await orm
+        .select({ id, title, text: note, day })
+        .from(taskTable)
+        .where(matchSearchTerms(searchText, terms))
+        .orderBy(orderByDistance(day, today))
+        .limit(limit);
+    return tasks.map((task) => ({ ...task, path: `/tasks/${task.id}` }));
+}
+
+function searchDayTexts(orm: Orm, table: typeof diaryEntryTable | typeof dayPageTable, { terms, limit }: SearchQuery) {
+    return orm
+        .select({ id: table.id, text: table.text, day: table.day })
+        .from(table)
+        .where(matchSearchTerms(table.searchText, terms))
+        .orderBy(desc(table.day))
+        .limit(limit);
+}
+
+export async function searchDiaryEntries(orm: Orm, query: SearchQuery): Promise<SearchResult[]> {
+    const entries = await searchDayTexts(orm, diaryEntryTable, query);
+    return entries.map((entry) => ({ ...entry, title: '', path: `/diary/${entry.day}` }));
+}
+
+export async function searchDayPages(orm: Orm, query: SearchQuery): Promise<SearchResult[]> {
+    const pages = await searchDayTexts(orm, dayPageTable, query);
+    return pages.map((page) => ({ ...page, title: '', path: `/day/${page.day}?segment=page` }));
+}
