@@ -1,10 +1,11 @@
 import { saveRecords } from '@/database/records/recordWrites';
-import { addDays } from '@/domain/dates/days';
+import { addDays, listDays } from '@/domain/dates/days';
 import { buildEmptyDiaryEntry, type Mood, moods } from '@/schemas/diary/diaryEntry';
 
 import type { Seeder } from './Seeder';
 
 const sampleEntries: { offset: number; mood: Mood; text: string }[] = [
+    { offset: -365, mood: 5, text: 'First day in the new studio. Everything smells of paint and possibility.' },
     {
         offset: -11,
         mood: 5,
@@ -21,12 +22,18 @@ const sampleEntries: { offset: number; mood: Mood; text: string }[] = [
 ];
 
 export const diarySeeder: Seeder = {
-    seedSample({ transaction, today }) {
+    seedSample({ transaction, today, random }) {
+        const moodEntries = listDays({ firstDay: addDays(today, -300), lastDay: addDays(today, -21) })
+            .filter(() => random.pickBoolean(0.8))
+            .map((day) => ({
+                ...buildEmptyDiaryEntry(day),
+                mood: random.pickItem([...moods, 3, 4, 4, 4, 5, 5] as const)
+            }));
         const entries = sampleEntries.map(({ offset, ...entry }) => ({
             ...buildEmptyDiaryEntry(addDays(today, offset)),
             ...entry
         }));
-        return saveRecords(transaction, 'diaryEntry', entries);
+        return saveRecords(transaction, 'diaryEntry', [...moodEntries, ...entries]);
     },
     seedHistory({ transaction, random }, days) {
         const entries = days.map((day) => ({

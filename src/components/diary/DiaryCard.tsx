@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,8 +6,10 @@ import { MoodPicker } from './MoodPicker';
 
 import { AutosaveStatus } from '@/components/ui/AutosaveStatus';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
+import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/layout';
 import { useRecordEditor } from '@/hooks/records/useRecordEditor';
 import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
@@ -14,19 +17,32 @@ import type { Day } from '@/schemas/fields';
 
 export function DiaryCard({ day }: { day: Day }) {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const editor = useRecordEditor('diaryEntry', buildEmptyDiaryEntry(day));
+
+    function openFullEditor() {
+        // The save is queued before the full editor's first read.
+        void editor.saveDraft();
+        navigation.navigate('DiaryEntry', { day });
+    }
+
     if (!editor.isLoaded) {
         return null;
     }
     return (
         <Card style={styles.card}>
             <View style={styles.header}>
-                <Text
-                    role="heading"
-                    weight="medium"
+                <Touchable
+                    aria-label={t('diary.openEditor')}
+                    onPress={openFullEditor}
+                    style={styles.title}
                 >
-                    {t('diary.title')}
-                </Text>
+                    <Text weight="medium">{t('diary.title')}</Text>
+                    <Icon
+                        name="maximize-2"
+                        size={14}
+                    />
+                </Touchable>
                 <MoodPicker
                     value={editor.draft.mood}
                     onChange={(mood) => editor.updateDraft({ mood })}
@@ -49,5 +65,6 @@ export function DiaryCard({ day }: { day: Day }) {
 const styles = StyleSheet.create({
     card: { paddingTop: spacing.tight, paddingBottom: spacing.small },
     header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+    title: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
     input: { minHeight: sizes.touchTarget }
 });

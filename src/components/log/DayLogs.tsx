@@ -1,5 +1,78 @@
-import type { Day } from '@/schemas/fields';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function DayLogs(props: { day: Day }) {
-    return null;
+import { QuickAddLog } from './QuickAddLog';
+import { LogEntrySheet } from './form/LogEntrySheet';
+import { logTypeViews } from './logTypeViews';
+import { PhotoStrip } from './photos/PhotoStrip';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { formatEntryValue } from '@/domain/log/logTypeRules';
+import { useDisplayUnits } from '@/hooks/log/useDisplayUnits';
+import { useLogColor } from '@/hooks/log/useLogColor';
+import { useEntriesOfDay } from '@/hooks/log/useLogEntries';
+import type { Day } from '@/schemas/fields';
+import type { LogEntry } from '@/schemas/log/logEntry';
+
+/** The log section of the Day page: a chip per entry, then the photos. */
+export function DayLogs({ day }: { day: Day }) {
+    const { t } = useTranslation();
+    const entries = useEntriesOfDay(day) ?? [];
+    const [editedEntry, setEditedEntry] = useState<LogEntry | null>(null);
+    const [isAdding, setIsAdding] = useState(false);
+
+    return (
+        <>
+            <ChipRow label={t('log.title')}>
+                {entries
+                    .filter(({ type }) => type !== 'photo')
+                    .map((entry) => (
+                        <EntryChip
+                            key={entry.id}
+                            entry={entry}
+                            onPress={() => setEditedEntry(entry)}
+                        />
+                    ))}
+                <Chip
+                    icon="plus"
+                    label={t('log.add')}
+                    onPress={() => setIsAdding(true)}
+                />
+            </ChipRow>
+            <PhotoStrip photos={entries.filter((entry) => entry.type === 'photo')} />
+            {editedEntry && (
+                <LogEntrySheet
+                    request={editedEntry}
+                    onClose={() => setEditedEntry(null)}
+                />
+            )}
+            {isAdding && (
+                <Sheet
+                    title={t('log.add')}
+                    onClose={() => setIsAdding(false)}
+                >
+                    <QuickAddLog
+                        day={day}
+                        onClose={() => setIsAdding(false)}
+                    />
+                </Sheet>
+            )}
+        </>
+    );
+}
+
+function EntryChip({ entry, onPress }: { entry: LogEntry; onPress: () => void }) {
+    const { t } = useTranslation();
+    const value = formatEntryValue(entry, useDisplayUnits());
+    return (
+        <Chip
+            icon={logTypeViews[entry.type].icon}
+            color={useLogColor(entry.type)}
+            label={value}
+            accessibilityLabel={`${t(`log.types.${entry.type}`)}, ${value}`}
+            onPress={onPress}
+        />
+    );
 }

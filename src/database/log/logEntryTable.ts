@@ -5,6 +5,7 @@ import { defineSyncedTable } from '../records/SyncedTable';
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import { logEntrySchema, logSources, workoutKinds } from '@/schemas/log/logEntry';
 import { logTypes } from '@/schemas/log/logType';
+import { weightUnits } from '@/schemas/settings/settings';
 
 /** A column that an entry's type does not use is null. */
 export const logEntryTable = sqliteTable('log_entries', {
@@ -14,7 +15,7 @@ export const logEntryTable = sqliteTable('log_entries', {
     time: text('time'),
     source: text('source', { enum: logSources }).notNull(),
     valueNum: real('value_num'),
-    unit: text('unit'),
+    unit: text('unit', { enum: weightUnits }),
     systolic: integer('systolic'),
     diastolic: integer('diastolic'),
     pulse: integer('pulse'),

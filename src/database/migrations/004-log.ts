@@ -21,6 +21,7 @@ CREATE TABLE log_entries (
 );
 CREATE INDEX log_entries_type_day ON log_entries (type, day, time);
 CREATE INDEX log_entries_day ON log_entries (day, type);
+CREATE INDEX log_entries_search ON log_entries (day, search_text) WHERE search_text <> '';
 
 CREATE TABLE anniversaries (
     id TEXT PRIMARY KEY NOT NULL,

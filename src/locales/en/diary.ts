@@ -3,5 +3,19 @@ export const diary = {
     text: 'Diary entry',
     placeholder: 'How was your day?',
     mood: 'Mood',
-    moods: { level1: 'Awful', level2: 'Low', level3: 'Okay', level4: 'Good', level5: 'Great' }
+    moodUnit: 'of 5',
+    moods: { level1: 'Awful', level2: 'Low', level3: 'Okay', level4: 'Good', level5: 'Great' },
+    openEditor: 'Open this entry in full screen',
+    writeToday: 'Write about today',
+    segmentLabel: 'Diary view',
+    segments: { timeline: 'Timeline', moods: 'Year in moods' },
+    onThisDay: 'On this day',
+    yearsAgo_one: '{{count}} year ago',
+    yearsAgo_other: '{{count}} years ago',
+    noMoods: 'Choose a mood in an entry and its day fills in here.',
+    empty: {
+        title: 'Your story starts here',
+        message: 'One entry a day, with your mood and that day’s photos.',
+        action: 'Start writing'
+    }
 } as const;

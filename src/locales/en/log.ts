@@ -3,6 +3,7 @@ export const log = {
     day: 'Day shown',
     add: 'Add to log',
     number: '{{value, number(maximumFractionDigits: 2)}}',
+    noValue: '–',
     daysAgo_one: '{{count}} day ago',
     daysAgo_other: '{{count, number}} days ago',
     types: {
@@ -25,9 +26,10 @@ export const log = {
         workout: 'Log a walk, a run or a class',
         photo: 'Keep a picture of the day'
     },
-    units: { kg: 'kg', lb: 'lb', pressure: 'mmHg', steps: 'steps', hours: 'h', minutes: 'min' },
+    units: { kg: 'kg', lb: 'lb', pressure: 'mmHg', steps: 'steps', hours: 'h', minutes: 'min', photo: 'photo' },
     cards: {
         customise: 'Customise cards',
+        choose: 'Choose cards',
         hint: 'Choose what the Log shows, and drag to reorder.',
         reorder: 'Reorder {{name}}',
         moveUp: 'Move up',
@@ -62,7 +64,6 @@ export const log = {
         previous: 'Previous: {{value}}',
         noPrevious: 'Nothing earlier',
         history: 'History',
-        delete: 'Delete entry',
         saved: 'Saved {{value}}',
         deleted: 'Entry deleted'
     },
@@ -97,8 +98,6 @@ export const log = {
     },
     photos: {
         photo: 'Photo',
-        unit_one: 'photo',
-        unit_other: 'photos',
         add: 'Add photos',
         library: 'Choose photos',
         camera: 'Take a photo',
@@ -146,7 +145,6 @@ export const log = {
             steps: 'Steps a day',
             sleep: 'Hours a day',
             workout: 'Minutes a day',
-            photo: 'Photos a day',
             mood: '1 is awful, 5 is great'
         },
         empty: 'Nothing logged in the last {{count}} days',
@@ -158,7 +156,6 @@ export const log = {
         heading: 'Blood pressure and weight',
         firstDay: 'From',
         lastDay: 'To',
-        rangeTooLong: 'A report can cover at most {{limit, number}} days.',
         print: 'Print',
         printOrSave: 'Print or save as PDF',
         share: 'Share as PDF',
@@ -173,6 +170,7 @@ export const log = {
         readingCount_one: '{{count}} reading',
         readingCount_other: '{{count, number}} readings',
         readings: 'Readings',
+        details: 'Details',
         dateFormat: 'ddd D MMM YYYY',
         footer: 'Recorded at home in Fernday. This report gives no diagnosis.'
     }

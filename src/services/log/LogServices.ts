@@ -1,8 +1,21 @@
-import type { AreaServices, CoreServices } from '@/services/CoreServices';
-import type { SyncServices } from '@/services/sync/SyncServices';
+import type { AreaServices, CoreServices } from '../CoreServices';
+import type { SyncServices } from '../sync/SyncServices';
 
-export interface LogServices extends AreaServices {}
+import { createStepImport, type StepImport } from './StepImport';
+import { addPhotos, type PhotoDetails } from './addPhotos';
+
+import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
+
+export interface LogServices extends AreaServices {
+    stepImport: StepImport;
+    addPhotos: (photos: PickedPhoto[], details: PhotoDetails) => Promise<{ addedCount: number; failedCount: number }>;
+}
 
 export async function createLogServices(core: CoreServices, sync: SyncServices): Promise<LogServices> {
-    return { startBackgroundWork: () => () => undefined };
+    const stepImport = await createStepImport(core);
+    return {
+        stepImport,
+        addPhotos: (photos, details) => addPhotos(core.database, sync.media, photos, details),
+        startBackgroundWork: stepImport.startImporting
+    };
 }

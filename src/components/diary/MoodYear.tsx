@@ -1,0 +1,98 @@
+import countBy from 'lodash/countBy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MoodGrid } from './MoodGrid';
+import { moodIcons } from './MoodPicker';
+import { moodColors } from './moodColors';
+
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import { sizes } from '@/constants/layout';
+import { listMoods } from '@/database/diary/diaryEntryRepository';
+import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
+import { getYear } from '@/domain/dates/months';
+import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+import { useToday } from '@/hooks/useClock';
+import { moods } from '@/schemas/diary/diaryEntry';
+
+export function MoodYear() {
+    const { t } = useTranslation();
+    const currentYear = getYear(useToday());
+    const [year, setYear] = useState(currentYear);
+    const moodDays = useDatabaseQuery({
+        queryKey: ['moodsOfYear', year],
+        tables: [diaryEntryTable],
+        query: (orm) => listMoods(orm, { firstDay: `${year}-01-01`, lastDay: `${year}-12-31` }),
+        keepsPreviousResult: true
+    });
+    const dayCounts = countBy(moodDays, 'mood');
+
+    return (
+        <ScrollContent maxWidth={sizes.maxFormWidth}>
+            <View style={styles.line}>
+                <IconButton
+                    icon="chevron-left"
+                    label={t('calendar.previousYear')}
+                    onPress={() => setYear(year - 1)}
+                />
+                <Text
+                    role="heading"
+                    variant="title"
+                >
+                    {year}
+                </Text>
+                <IconButton
+                    icon="chevron-right"
+                    label={t('calendar.nextYear')}
+                    isDisabled={year >= currentYear}
+                    onPress={() => setYear(year + 1)}
+                />
+            </View>
+            <Card style={styles.line}>
+                {moods.map((mood) => (
+                    <View
+                        key={mood}
+                        accessible
+                        style={styles.mood}
+                    >
+                        <IconSquare
+                            icon={moodIcons[mood]}
+                            color={moodColors[mood]}
+                            size={40}
+                        />
+                        <Text
+                            isCompact
+                            variant="secondary"
+                            weight="medium"
+                        >
+                            {t(`diary.moods.level${mood}`)}
+                        </Text>
+                        <Text
+                            isCompact
+                            variant="caption"
+                            tone="textMuted"
+                        >
+                            {t('dates.dayCount', { count: dayCounts[mood] ?? 0 })}
+                        </Text>
+                    </View>
+                ))}
+            </Card>
+            {moodDays?.length === 0 && <Notice text={t('diary.noMoods')} />}
+            <MoodGrid
+                year={year}
+                moodsByDay={new Map(moodDays?.map(({ day, mood }) => [day, mood]))}
+            />
+        </ScrollContent>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    mood: { flex: 1, alignItems: 'center', gap: 2 }
+});

@@ -1,0 +1,32 @@
+import { Fragment } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import type { ValuePart } from '@/domain/log/Metric';
+
+/** Large numbers with small units. */
+export function ValueText({ parts, fontSize }: { parts: ValuePart[]; fontSize: number }) {
+    return (
+        <Text
+            isCompact
+            weight="semibold"
+            style={{ fontSize, lineHeight: Math.round(fontSize * 1.3) }}
+        >
+            {parts.map(({ amount, unit }, index) => (
+                <Fragment key={index}>
+                    {index > 0 && ' '}
+                    {amount}
+                    {unit && (
+                        <Text
+                            isCompact
+                            variant="secondary"
+                            tone="textMuted"
+                            style={{ lineHeight: undefined }}
+                        >
+                            {` ${unit}`}
+                        </Text>
+                    )}
+                </Fragment>
+            ))}
+        </Text>
+    );
+}

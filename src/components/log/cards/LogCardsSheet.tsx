@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { Button } from '@/components/ui/Button';
+import { RowCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { sizes } from '@/constants/layout';
+import { updateLogCards } from '@/database/log/logTabConfigRepository';
+import { type LogCardSetting, type LogCardType, moveLogCard } from '@/domain/log/logCards';
+import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
+import { useHaptics } from '@/hooks/ui/useHaptics';
+
+/** Shows, hides and reorders the cards of the Log tab. Each change is saved at once. */
+export function LogCardsSheet({ cards, onClose }: { cards: LogCardSetting[]; onClose: () => void }) {
+    const { t } = useTranslation();
+    const haptics = useHaptics();
+    const runWrite = useDatabaseWrite();
+
+    function saveCards(updateCards: (storedCards: LogCardSetting[]) => LogCardSetting[]) {
+        void runWrite((transaction) => updateLogCards(transaction, updateCards));
+    }
+
+    function setCardVisible(type: LogCardType, visible: boolean) {
+        saveCards((storedCards) => storedCards.map((card) => (card.type === type ? { type, visible } : card)));
+    }
+
+    function moveCard(fromIndex: number, toIndex: number) {
+        const card = cards[fromIndex];
+        if (card) {
+            saveCards((storedCards) => moveLogCard(storedCards, card.type, toIndex));
+        }
+    }
+
+    return (
+        <Sheet
+            title={t('log.cards.customise')}
+            onClose={onClose}
+        >
+            <Text tone="textMuted">{t('log.cards.hint')}</Text>
+            <RowCard>
+                <Sortable.Grid
+                    customHandle
+                    data={cards}
+                    keyExtractor={(card) => card.type}
+                    overDrag="none"
+                    dragActivationDelay={0}
+                    activeItemScale={1}
+                    enableActiveItemSnap={false}
+                    onDragStart={() => haptics.playImpact()}
+                    onDragEnd={({ fromIndex, toIndex }) => moveCard(fromIndex, toIndex)}
+                    renderItem={({ item: card, index }) => (
+                        <CardSettingRow
+                            card={card}
+                            onVisibleChange={(visible) => setCardVisible(card.type, visible)}
+                            onMove={(offset) => moveCard(index, index + offset)}
+                        />
+                    )}
+                />
+            </RowCard>
+            <Button
+                label={t('common.done')}
+                onPress={onClose}
+            />
+        </Sheet>
+    );
+}
+
+interface CardSettingRowProps {
+    card: LogCardSetting;
+    onVisibleChange: (visible: boolean) => void;
+    onMove: (offset: number) => void;
+}
+
+function CardSettingRow({ card, onVisibleChange, onMove }: CardSettingRowProps) {
+    const { t } = useTranslation();
+    const name = t(`log.types.${card.type}`);
+    return (
+        <View style={styles.row}>
+            <Sortable.Handle>
+                <Row
+                    accessible
+                    role="button"
+                    aria-label={t('log.cards.reorder', { name })}
+                    accessibilityActions={[
+                        { name: 'moveUp', label: t('log.cards.moveUp') },
+                        { name: 'moveDown', label: t('log.cards.moveDown') }
+                    ]}
+                    onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+                    style={styles.handle}
+                >
+                    <Icon name="drag-horizontal-variant" />
+                </Row>
+            </Sortable.Handle>
+            <View style={styles.setting}>
+                <SwitchRow
+                    title={name}
+                    value={card.visible}
+                    onChange={onVisibleChange}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    handle: { width: sizes.touchTarget, paddingRight: 0 },
+    setting: { flex: 1 }
+});

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { LogFieldsProps } from './LogFieldsProps';
+import { ValueBox } from './ValueBox';
+
+import { TextInput } from '@/components/ui/TextInput';
+import { sizes } from '@/constants/layout';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
+import { type NumberFieldName, numberFieldNames } from '@/domain/log/LogTypeRule';
+
+interface NumberFieldProps extends LogFieldsProps {
+    name: NumberFieldName;
+    label: string;
+    isDecimal?: boolean;
+    autoFocus?: boolean;
+}
+
+export function NumberField({ control, onSubmit, name, label, isDecimal, autoFocus }: NumberFieldProps) {
+    const { t } = useTranslation();
+    const [isFocused, setIsFocused] = useState(false);
+    // One field can correct the error of another, as systolic does for diastolic.
+    const {
+        field: { ref, value, onChange },
+        fieldState
+    } = useController({ control, name, rules: { deps: [...numberFieldNames] } });
+
+    return (
+        <View style={styles.field}>
+            <ValueBox
+                label={label}
+                isFocused={isFocused}
+                isInvalid={fieldState.invalid}
+            >
+                <TextInput
+                    ref={ref}
+                    selectTextOnFocus
+                    autoFocus={autoFocus}
+                    label={label}
+                    placeholder={t('log.noValue')}
+                    variant="display"
+                    inputMode={isDecimal ? 'decimal' : 'numeric'}
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                    value={value}
+                    onChangeText={onChange}
+                    onFocus={() => setIsFocused(true)}
+                    onBlur={() => setIsFocused(false)}
+                    onSubmitEditing={onSubmit}
+                    style={styles.input}
+                />
+            </ValueBox>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { flex: 1 },
+    input: { minHeight: sizes.touchTarget }
+});

@@ -1,0 +1,50 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { LogFieldsProps } from './LogFieldsProps';
+import { NumberField } from './NumberField';
+import { ValueBoxRow } from './ValueBox';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import type { IconName } from '@/components/ui/Icon';
+import { type WorkoutKind, workoutKinds } from '@/schemas/log/logEntry';
+
+const workoutIcons: Record<WorkoutKind, IconName> = {
+    walk: 'walk',
+    run: 'run',
+    cycle: 'bike',
+    swim: 'swim',
+    strength: 'dumbbell',
+    yoga: 'yoga',
+    sport: 'soccer',
+    other: 'activity'
+};
+
+export function WorkoutFields(props: LogFieldsProps) {
+    const { t } = useTranslation();
+    const { field } = useController({ control: props.control, name: 'workoutKind' });
+    return (
+        <>
+            <ChipRow label={t('log.form.workoutKind')}>
+                {workoutKinds.map((kind) => (
+                    <Chip
+                        key={kind}
+                        icon={workoutIcons[kind]}
+                        label={t(`log.workoutKinds.${kind}`)}
+                        isSelected={kind === field.value}
+                        onPress={() => field.onChange(kind)}
+                    />
+                ))}
+            </ChipRow>
+            <ValueBoxRow control={props.control}>
+                <NumberField
+                    {...props}
+                    autoFocus
+                    name="durationMin"
+                    label={t('log.form.minutes')}
+                />
+            </ValueBoxRow>
+        </>
+    );
+}

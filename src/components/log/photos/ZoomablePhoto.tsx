@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { PhotoImage } from './PhotoImage';
+
+import { ANIMATION_DURATION_MS } from '@/constants/layout';
+
+/** A photo that a pinch magnifies around the fingers until they lift. */
+export function ZoomablePhoto({ photoKey }: { photoKey: string }) {
+    const scale = useSharedValue(1);
+    const origin = useSharedValue([0, 0, 0]);
+
+    const pinch = Gesture.Pinch()
+        .onStart(({ focalX, focalY }) => origin.set([focalX, focalY, 0]))
+        .onUpdate((event) => scale.set(Math.max(1, event.scale)))
+        .onFinalize(() => scale.set(withTiming(1, { duration: ANIMATION_DURATION_MS })));
+
+    const zoomStyle = useAnimatedStyle(() => ({ transformOrigin: origin.get(), transform: [{ scale: scale.get() }] }));
+
+    return (
+        <GestureDetector
+            gesture={pinch}
+            touchAction="pan-x"
+        >
+            <View
+                collapsable={false}
+                style={styles.frame}
+            >
+                <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+                    <PhotoImage
+                        photoKey={photoKey}
+                        fit="contain"
+                    />
+                </Animated.View>
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: { ...StyleSheet.absoluteFill, overflow: 'hidden' }
+});
