@@ -10,7 +10,8 @@ import { taskTable } from '../tasks/taskTable';
 import type { SearchQuery } from './SearchQuery';
 import { matchSearchTerms } from './matchSearchTerms';
 
-import { getEventPosition } from '@/domain/events/getEventPosition';
+import { encodeWallTime } from '@/domain/dates/timeZones';
+import type { LocalEvent } from '@/schemas/events/event';
 import type { SearchResult } from '@/domain/search/SearchResult';
 import type { Day } from '@/schemas/fields';
 
@@ -19,21 +20,15 @@ export function orderByDistance(column: SQLiteColumn, today: Day): SQL {
     return sql`abs(julianday(${column}) - julianday(${today}))`;
 }
 
-export async function searchEvents(orm: Orm, { terms, limit, today, timeZone }: SearchQuery): Promise<SearchResult[]> {
-    const { id, title, allDay, start, end, location, notes, searchText } = eventTable;
-    const events = await orm
-        .select({ id, title, allDay, start, end, location, notes })
+export function listMatchingEvents(orm: Orm, { terms, limit, today }: SearchQuery): Promise<LocalEvent[]> {
+    const { spanStart, spanEnd, searchText } = eventTable;
+    const now = encodeWallTime(today);
+    return orm
+        .select()
         .from(eventTable)
         .where(matchSearchTerms(searchText, terms))
-        .orderBy(orderByDistance(start, today))
+        .orderBy(sql`max(${spanStart} - ${now}, ${now} - ${spanEnd}, 0)`)
         .limit(limit);
-    return events.map((event) => ({
-        id: event.id,
-        title: event.title,
-        text: `${event.location}\n${event.notes}`,
-        day: getEventPosition(event, timeZone).firstDay,
-        path: `/events/${event.id}`
-    }));
 }
 
 export async function searchTasks(orm: Orm, { terms, limit, today }: SearchQuery): Promise<SearchResult[]> {

@@ -74,6 +74,10 @@ function toggleDelimiter({ text, selection }: EditedText, delimiter: string): Ed
     const after = text.slice(start + content.length);
 
     const isApplied = before.endsWith(delimiter) && after.startsWith(delimiter);
+    if (content === '' && !isApplied && after.startsWith(delimiter)) {
+        // The cursor is at the end of formatted text, and steps out of it.
+        return insertText(text, { start, end: start + delimiter.length }, delimiter);
+    }
     const newBefore = isApplied ? before.slice(0, -delimiter.length) : before + delimiter;
     const newAfter = isApplied ? after.slice(delimiter.length) : delimiter + after;
     return {

@@ -11,7 +11,9 @@ const replacements: Record<string, string> = {
     '‘': "'",
     '’': "'",
     '“': '"',
-    '”': '"'
+    '”': '"',
+    // SQLite stops matching at a NUL character.
+    '\0': ' '
 };
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(replacements).join('')}]`, 'g');
 

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { purgeExpiredNotes } from '@/database/notes/noteRepository';
 import { logError } from '@/lib/logError';
+import { defaultInkPreferences, type InkPreferences, inkPreferencesSchema } from '@/schemas/ink/inkPreferences';
 import { type NotePreferences, notePreferencesSchema } from '@/schemas/notes/notePreferences';
 import type { AreaServices, CoreServices } from '@/services/CoreServices';
 import type { SyncServices } from '@/services/sync/SyncServices';
@@ -9,6 +10,7 @@ import { loadPersistedStore } from '@/stores/loadPersistedStore';
 
 export interface NoteServices extends AreaServices {
     preferencesStore: StoreApi<NotePreferences>;
+    inkPreferencesStore: StoreApi<InkPreferences>;
 }
 
 /** Purges the trash now and at the start of each day. Returns a function that stops. */
@@ -32,5 +34,10 @@ export async function createNoteServices(core: CoreServices, sync: SyncServices)
         schema: notePreferencesSchema,
         defaults: { layout: 'grid', order: 'newest' }
     });
-    return { preferencesStore, startBackgroundWork: () => startTrashPurge(core) };
+    const inkPreferencesStore = await loadPersistedStore(keyValueStore, {
+        key: 'inkPreferences',
+        schema: inkPreferencesSchema,
+        defaults: defaultInkPreferences
+    });
+    return { preferencesStore, inkPreferencesStore, startBackgroundWork: () => startTrashPurge(core) };
 }

@@ -1,4 +1,5 @@
 import type { SearchProvider } from './SearchProvider';
+import { searchEvents } from './searchEvents';
 
 import type { Orm } from '@/database/Database';
 import { dayPageTable } from '@/database/calendar/dayPageTable';
@@ -7,7 +8,7 @@ import { eventTable } from '@/database/events/eventTable';
 import { searchNotes } from '@/database/notes/noteRepository';
 import { noteTable } from '@/database/notes/noteTable';
 import type { SearchQuery } from '@/database/search/SearchQuery';
-import { searchDayPages, searchDiaryEntries, searchEvents, searchTasks } from '@/database/search/searchRepository';
+import { searchDayPages, searchDiaryEntries, searchTasks } from '@/database/search/searchRepository';
 import { taskTable } from '@/database/tasks/taskTable';
 import { type SearchKind, searchKinds, type SearchResult } from '@/domain/search/SearchResult';
 import { extractSnippet } from '@/domain/search/highlightMatches';

@@ -9,7 +9,7 @@ import { useNoteActions } from '@/hooks/notes/useNoteActions';
 import { useNoteDraft } from '@/hooks/notes/useNoteDraft';
 import { useShowToast } from '@/hooks/ui/useShowToast';
 import { useAppServices } from '@/hooks/useAppServices';
-import { logError } from '@/lib/logError';
+import { useRunAction } from '@/hooks/ui/useRunAction';
 import type { NoteParams } from '@/schemas/notes/noteParams';
 
 interface NoteDetailProps {
@@ -23,6 +23,7 @@ interface NoteDetailProps {
 export function NoteDetail({ params, Frame, onClose }: NoteDetailProps) {
     const { t } = useTranslation();
     const { shareText, copyText } = useAppServices().platform.documentExchange;
+    const runAction = useRunAction();
     const showToast = useShowToast();
     const { trashNote } = useNoteActions();
     const editor = useNoteDraft(params);
@@ -32,14 +33,9 @@ export function NoteDetail({ params, Frame, onClose }: NoteDetailProps) {
     }
 
     async function shareNote() {
-        try {
-            await (shareText ?? copyText)(`${note.title}\n\n${note.body}`.trim());
-            if (!shareText) {
-                showToast({ text: t('notes.copied') });
-            }
-        } catch (error) {
-            logError(`Sharing note ${note.id}`, error);
-            showToast({ text: t('common.errors.actionFailed'), isError: true });
+        await (shareText ?? copyText)(`${note.title}\n\n${note.body}`.trim());
+        if (!shareText) {
+            showToast({ text: t('notes.copied') });
         }
     }
 
@@ -61,7 +57,7 @@ export function NoteDetail({ params, Frame, onClose }: NoteDetailProps) {
                 icon={shareText ? 'share' : 'copy'}
                 label={shareText ? t('notes.actions.share') : t('notes.actions.copy')}
                 isDisabled={!isStored}
-                onPress={() => void shareNote()}
+                onPress={() => runAction(`Sharing note ${note.id}`, shareNote)}
             />
             <IconButton
                 icon="trash-2"

@@ -1,0 +1,12 @@
+import { eq } from 'drizzle-orm';
+
+import type { Orm } from '../Database';
+
+import { inkConflictTable } from './inkConflictTable';
+
+import type { Day } from '@/schemas/fields';
+import type { InkConflict } from '@/schemas/ink/inkConflict';
+
+export function listInkConflicts(orm: Orm, day: Day): Promise<InkConflict[]> {
+    return orm.select().from(inkConflictTable).where(eq(inkConflictTable.day, day));
+}
