@@ -1,5 +1,4 @@
-import type { ParsedComponents, ParsedResult } from 'chrono-node';
-import { casual, GB } from 'chrono-node/en';
+import { en, type ParsedComponents, type ParsedResult } from 'chrono-node';
 
 import { DAY_FORMAT } from '@/domain/dates/days';
 import { dayjs } from '@/lib/dayjs';
@@ -76,7 +75,7 @@ function getSpan({ index, text }: ParsedResult, line: string): TextSpan {
 
 /** Splits a line such as "Dentist tomorrow 3pm" into a title, a timing and the spans that gave the timing. */
 export function parseQuickAddLine(line: string, { today, isMonthFirst }: ParseOptions) {
-    const parser = isMonthFirst ? casual : GB;
+    const parser = isMonthFirst ? en.casual : en.GB;
     const results = parser
         .parse(line, dayjs(today).toDate(), { forwardDate: true })
         .filter((result) => isIntendedDate(result, line));
