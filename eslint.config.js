@@ -56,11 +56,18 @@ module.exports = defineConfig([
     globalIgnores(['**/dist', '**/.expo', '.cache', 'android', 'ios']),
     expoConfig,
     {
-        settings: { 'import/resolver': { typescript: true } },
+        settings: { 'import/internal-regex': '^@(protocol)?/', 'import/resolver': { typescript: true } },
         rules: {
             curly: 'error',
             'no-nested-ternary': 'error',
-            'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+            'import/order': [
+                'error',
+                {
+                    alphabetize: { order: 'asc' },
+                    groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+                    'newlines-between': 'always'
+                }
+            ],
             'import/no-restricted-paths': [
                 'error',
                 {

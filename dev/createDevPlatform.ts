@@ -6,6 +6,7 @@ import type { SqlConnection } from '@/platform/sql/SqlConnection';
 import { dataSets, seedDatabase } from './data/seedDatabase';
 import { loadScenarios } from './scenarios/loadScenarios';
 import type { Scenario } from './scenarios/scenarios';
+import { createGoogleStandIns } from './standIns/createGoogleStandIns';
 import { createLogStandIns } from './standIns/createLogStandIns';
 import { createPremiumStandIns } from './standIns/createPremiumStandIns';
 import { createReminderStandIns } from './standIns/createReminderStandIns';
@@ -29,7 +30,7 @@ async function openSeededConnection(platform: PlatformServices, scenarios: Scena
 export async function createDevPlatform(): Promise<PlatformServices> {
     const platform = createPlatform();
     const scenarios = await loadScenarios();
-    return {
+    const devPlatform = {
         ...platform,
         ...createSyncStandIns(platform, scenarios),
         ...createLogStandIns(platform, scenarios),
@@ -37,4 +38,5 @@ export async function createDevPlatform(): Promise<PlatformServices> {
         ...createPremiumStandIns(platform, scenarios),
         openSqlConnection: () => openSeededConnection(platform, scenarios)
     };
+    return { ...devPlatform, ...createGoogleStandIns(devPlatform) };
 }

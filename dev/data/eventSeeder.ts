@@ -1,7 +1,7 @@
 import { saveRecords } from '@/database/records/recordWrites';
 import { addDays } from '@/domain/dates/days';
 import { convertMinutesToTime } from '@/domain/dates/times';
-import { buildNewEventFields, convertFieldsToDraft } from '@/domain/events/eventFields';
+import { buildNewEventDraft } from '@/domain/events/eventFields';
 import { type DefaultCategoryKey, getDefaultCategoryId } from '@/domain/settings/defaultCategories';
 import type { LocalEvent } from '@/schemas/events/event';
 import type { Day, Time } from '@/schemas/fields';
@@ -63,7 +63,7 @@ function buildEvent(
         endTime: times?.[1],
         categoryId: getDefaultCategoryId('event', category)
     };
-    const draft = convertFieldsToDraft(buildNewEventFields(prefill, { today, time: '00:00', timeZone }));
+    const draft = buildNewEventDraft(prefill, { today, time: '00:00', timeZone });
     return { ...draft, ...fields, id: transaction.generateId(), extraStarts: [], exceptions: [], externalId: null };
 }
 

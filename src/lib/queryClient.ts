@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 declare module '@tanstack/react-query' {
@@ -21,7 +21,8 @@ export function createQueryClient(): QueryClient {
 }
 
 export function invalidateTables(queryClient: QueryClient, changedTables: Set<SQLiteTable>): void {
-    void queryClient.invalidateQueries({
-        predicate: (query) => query.meta?.tables?.some((table) => changedTables.has(table)) ?? false
-    });
+    const predicate = (query: Query) => query.meta?.tables?.some((table) => changedTables.has(table)) ?? false;
+    // An outdated result must not be the first thing a screen sees, because a form would start from it.
+    queryClient.removeQueries({ predicate, type: 'inactive' });
+    void queryClient.invalidateQueries({ predicate });
 }

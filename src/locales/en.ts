@@ -4,6 +4,7 @@ import { common } from './en/common';
 import { dates } from './en/dates';
 import { diary } from './en/diary';
 import { events } from './en/events';
+import { externalCalendars } from './en/externalCalendars';
 import { ink } from './en/ink';
 import { log } from './en/log';
 import { notes } from './en/notes';
@@ -25,6 +26,7 @@ export const en = {
     dates,
     diary,
     events,
+    externalCalendars,
     ink,
     log,
     notes,

@@ -1,5 +1,8 @@
 import { editorOptions } from './screenOptions';
 
+import { CalendarsScreen } from '@/screens/externalCalendars/CalendarsScreen';
+import { EditExternalEventScreen } from '@/screens/externalCalendars/EditExternalEventScreen';
+import { ExternalEventScreen } from '@/screens/externalCalendars/ExternalEventScreen';
 import { DayScreen } from '@/screens/calendar/DayScreen';
 import { EditEventScreen } from '@/screens/events/EditEventScreen';
 import { EventScreen } from '@/screens/events/EventScreen';
@@ -16,6 +19,9 @@ export const plannerScreens = {
     NewEvent: { screen: NewEventScreen, linking: 'events/new', options: editorOptions },
     EditEvent: { screen: EditEventScreen, linking: 'events/:id/edit', options: editorOptions },
     ImportEvents: { screen: ImportEventsScreen, linking: 'settings/import-events' },
+    ExternalEvent: { screen: ExternalEventScreen, linking: 'external-event' },
+    EditExternalEvent: { screen: EditExternalEventScreen, linking: 'external-event/edit', options: editorOptions },
+    Calendars: { screen: CalendarsScreen, linking: 'settings/calendars' },
     NewTask: { screen: NewTaskScreen, linking: 'tasks/new', options: editorOptions },
     EditTask: { screen: EditTaskScreen, linking: 'tasks/:id', options: editorOptions },
     Settings: { screen: SettingsScreen, linking: 'settings' },

@@ -2,6 +2,8 @@ import type { LogPlatform } from './LogPlatform';
 import type { PremiumPlatform } from './PremiumPlatform';
 import type { ReminderPlatform } from './ReminderPlatform';
 import type { SyncPlatform } from './SyncPlatform';
+import type { DeviceCalendarSource } from './calendars/CalendarSource';
+import type { GoogleAccess } from './google/GoogleAccess';
 import type { Clock } from './clock/Clock';
 import type { AppConfig } from './config/AppConfig';
 import type { DocumentExchange } from './documents/DocumentExchange';
@@ -15,6 +17,9 @@ import type { KeyValueStore } from './storage/KeyValueStore';
 export interface PlatformServices extends SyncPlatform, LogPlatform, ReminderPlatform, PremiumPlatform {
     config: AppConfig;
     clock: Clock;
+    /** Null on the desktop. */
+    deviceCalendarSource: DeviceCalendarSource | null;
+    google: GoogleAccess;
     documentExchange: DocumentExchange;
     /** Returns a random uuid. */
     generateId: () => string;

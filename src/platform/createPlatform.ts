@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 
 import type { PlatformServices } from './PlatformServices';
+import { createDeviceCalendarSource } from './calendars/createDeviceCalendarSource';
+import { systemGoogleAccess } from './google/systemGoogleAccess';
 import { systemClock } from './clock/systemClock';
 import { readAppConfig } from './config/readAppConfig';
 import { createLogPlatform } from './createLogPlatform';
@@ -19,6 +21,8 @@ export function createPlatform(): PlatformServices {
     return {
         config: readAppConfig(),
         clock: systemClock,
+        deviceCalendarSource: createDeviceCalendarSource(systemClock),
+        google: systemGoogleAccess,
         documentExchange: systemDocumentExchange,
         generateId: randomUUID,
         haptics: systemHaptics,

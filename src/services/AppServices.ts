@@ -1,6 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { type CoreServices, createCoreServices } from './CoreServices';
+import {
+    createExternalCalendarServices,
+    type ExternalCalendarServices
+} from './externalCalendars/ExternalCalendarServices';
 import { createLogServices, type LogServices } from './log/LogServices';
 import { createNoteServices, type NoteServices } from './notes/NoteServices';
 import { createPremiumServices, type PremiumServices } from './premium/PremiumServices';
@@ -17,6 +21,7 @@ export interface AppServices extends CoreServices {
     queryClient: QueryClient;
     overlayStore: OverlayStore;
     sync: SyncServices;
+    externalCalendars: ExternalCalendarServices;
     sharing: SharingServices;
     notes: NoteServices;
     reminders: ReminderServices;
@@ -32,6 +37,7 @@ export async function createAppServices(platform: PlatformServices): Promise<App
         queryClient: createQueryClient(),
         overlayStore: createOverlayStore(),
         sync,
+        externalCalendars: await createExternalCalendarServices(core, sync.jobQueue),
         sharing: await createSharingServices(core, sync),
         notes: await createNoteServices(core, sync),
         log: await createLogServices(core, sync),
@@ -42,11 +48,23 @@ export async function createAppServices(platform: PlatformServices): Promise<App
 
 /** Starts all background work. Returns a function that stops it. */
 export function startAppServices(services: AppServices): () => void {
-    const { platform, database, clockStore, queryClient, sync, sharing, notes, log, reminders, premium } = services;
+    const {
+        platform,
+        database,
+        clockStore,
+        queryClient,
+        sync,
+        externalCalendars,
+        sharing,
+        notes,
+        log,
+        reminders,
+        premium
+    } = services;
     const stopFunctions = [
         startClockUpdates(clockStore, platform),
         database.subscribeToChanges(({ changedTables }) => invalidateTables(queryClient, changedTables)),
-        ...[sync, sharing, notes, log, reminders, premium].map((area) => area.startBackgroundWork())
+        ...[sync, externalCalendars, sharing, notes, log, reminders, premium].map((area) => area.startBackgroundWork())
     ];
     return () => stopFunctions.forEach((stop) => stop());
 }

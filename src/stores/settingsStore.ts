@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { loadPersistedStore } from './loadPersistedStore';
 
+import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { type Settings, settingsSchema } from '@/schemas/settings/settings';
 
@@ -19,6 +20,7 @@ export function loadSettingsStore({ keyValueStore, localePreferences }: Platform
             calendarMode: 'month',
             showWeekNumbers: false,
             hiddenCategoryNames: [],
+            defaultCalendarId: LOCAL_CALENDAR_ID,
             hiddenCalendarIds: []
         }
     });

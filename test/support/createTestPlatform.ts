@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { openNodeSqlConnection } from '../../dev/node/openNodeSqlConnection';
 
+import { createFakeCalendarSource } from './createFakeCalendarSource';
 import { createTestDocumentExchange } from './createTestDocumentExchange';
 import { createTestLogPlatform } from './createTestLogPlatform';
 import { createTestPremiumPlatform } from './createTestPremiumPlatform';
@@ -65,6 +66,14 @@ export function createTestPlatform(clockOptions: TestClockOptions = {}) {
     const platform = {
         config,
         clock: createTestClock(clockOptions),
+        deviceCalendarSource: createFakeCalendarSource(),
+        google: {
+            endpoints: {
+                authorizationUrl: 'https://accounts.example.com',
+                calendarApiUrl: 'https://calendar.example.com'
+            },
+            requestAuthorization: async () => ({ code: 'code', codeVerifier: 'v'.repeat(43) })
+        },
         documentExchange: createTestDocumentExchange(),
         generateId: (): string => randomUUID(),
         haptics: { playSelection: jest.fn(), playImpact: jest.fn() },

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DrawerLink, DrawerToggle } from './DrawerRows';
 
+import { CalendarToggles } from '@/components/externalCalendars/CalendarToggles';
 import { PremiumDrawerLink } from '@/components/premium/PremiumDrawerLink';
 import { RemindersDrawerLink } from '@/components/reminders/RemindersDrawerLink';
 import { ConnectionsDrawerLink } from '@/components/sharing/ConnectionsDrawerLink';
@@ -47,6 +48,7 @@ export function DrawerPanel() {
                         onToggle={() => updateSettings({ hiddenCategoryNames: xor(hiddenCategoryNames, [name]) })}
                     />
                 ))}
+                <CalendarToggles />
                 <SharedCalendarToggle />
                 <View style={styles.spacer} />
                 <RemindersDrawerLink />

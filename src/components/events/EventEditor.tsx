@@ -1,36 +1,48 @@
-import { useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EventTimingRows } from './EventTimingRows';
-
 import { CategoryChips } from '@/components/settings/CategoryChips';
 import { RowCard } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { useScreenForm } from '@/hooks/ui/useScreenForm';
+import { SelectRow } from '@/components/ui/SelectRow';
+import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
+import { type EventFormOptions, useEventForm } from '@/hooks/events/useEventForm';
+import { useTargetCalendars } from '@/hooks/externalCalendars/useExternalCalendars';
 import { useTimeZone } from '@/hooks/useClock';
-import { type EventFields, eventFieldsSchema } from '@/schemas/events/eventFields';
 
-interface EventEditorProps {
+import { AlertRow } from './AlertRow';
+import { EventTimingRows } from './EventTimingRows';
+import { RepeatRow } from './RepeatRow';
+
+interface EventEditorProps extends EventFormOptions {
     title: string;
-    initialFields: EventFields;
-    onSave: (fields: EventFields, initialFields: EventFields) => Promise<boolean>;
+    canEditRepeat?: boolean;
+    canEditTiming?: boolean;
+    canChangeCalendar?: boolean;
+    /** Shown while the event is in the app's own calendar. */
+    shareRow?: ReactNode;
 }
 
-export function EventEditor({ title, initialFields, onSave }: EventEditorProps) {
+export function EventEditor({
+    title,
+    canEditRepeat = true,
+    canEditTiming = true,
+    canChangeCalendar = true,
+    shareRow,
+    ...formOptions
+}: EventEditorProps) {
     const { t } = useTranslation();
     const deviceTimeZone = useTimeZone();
-    const { form, submitForm } = useScreenForm({ schema: eventFieldsSchema, initialValues: initialFields, onSave });
+    const { options: calendarOptions } = useTargetCalendars();
+    const { form, values, updateValues, submitForm, scopeSheet } = useEventForm(formOptions);
     const { control, formState } = form;
-    const fields = useWatch({ control, compute: (values) => values });
-
-    function updateFields(changedFields: Partial<EventFields>) {
-        form.setValues(changedFields, { shouldDirty: true });
-        void form.trigger('endDay');
-    }
-
+    const isLocal = values.calendarId === LOCAL_CALENDAR_ID;
+    const calendarRow = { icon: 'calendar', title: t('externalCalendars.calendar') } as const;
     return (
         <FormScreen
             title={title}
@@ -42,27 +54,65 @@ export function EventEditor({ title, initialFields, onSave }: EventEditorProps) 
                 name="title"
                 label={t('events.fields.title')}
                 variant="heading"
-                autoFocus={!initialFields.title}
+                autoFocus={!formOptions.initialDraft.title}
                 returnKeyType="done"
             />
             <CategoryChips
                 kind="event"
-                value={fields.categoryId}
-                onChange={(categoryId) => updateFields({ categoryId })}
+                value={values.categoryId}
+                onChange={(categoryId) => updateValues({ categoryId })}
             />
-            <RowCard>
-                <EventTimingRows
-                    timing={fields}
-                    endError={formState.errors.endDay?.message}
-                    onChange={updateFields}
-                />
-            </RowCard>
-            {!fields.allDay && fields.timeZone !== deviceTimeZone && (
+            {canEditTiming ? (
+                <RowCard>
+                    <EventTimingRows
+                        timing={values}
+                        endError={formState.errors.endDay?.message}
+                        onChange={updateValues}
+                    />
+                    {canEditRepeat && (
+                        <RepeatRow
+                            rule={values.repeatRule}
+                            anchor={values}
+                            onChange={(repeatRule) => updateValues({ repeatRule })}
+                        />
+                    )}
+                </RowCard>
+            ) : (
                 <Notice
-                    icon="globe"
-                    text={t('events.timeZoneNotice', { timeZone: fields.timeZone })}
+                    icon="clock"
+                    text={t('externalCalendars.fixedTiming')}
                 />
             )}
+            <FieldError message={formState.errors.repeatRule?.message} />
+            {!values.allDay && values.timeZone !== deviceTimeZone && (
+                <Notice
+                    icon="globe"
+                    text={t('events.timeZoneNotice', { timeZone: values.timeZone })}
+                />
+            )}
+            <RowCard>
+                {canChangeCalendar && calendarOptions.length > 1 ? (
+                    <SelectRow
+                        {...calendarRow}
+                        options={calendarOptions}
+                        value={values.calendarId}
+                        onChange={(calendarId) => updateValues({ calendarId })}
+                    />
+                ) : (
+                    <ListRow
+                        {...calendarRow}
+                        value={calendarOptions.find(({ value }) => value === values.calendarId)?.label}
+                    />
+                )}
+                {isLocal && (
+                    <AlertRow
+                        alerts={values.alerts}
+                        allDay={values.allDay}
+                        onChange={(alerts) => updateValues({ alerts })}
+                    />
+                )}
+                {isLocal && shareRow}
+            </RowCard>
             <RowCard>
                 <FormTextField
                     control={control}
@@ -84,6 +134,7 @@ export function EventEditor({ title, initialFields, onSave }: EventEditorProps) 
                     style={styles.notes}
                 />
             </RowCard>
+            {scopeSheet}
         </FormScreen>
     );
 }

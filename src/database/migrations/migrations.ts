@@ -5,6 +5,7 @@ import { logMigration } from './004-log';
 import { schoolMigration } from './005-school';
 import { remindersMigration } from './006-reminders';
 import { sharingMigration } from './007-sharing';
+import { externalCalendarsMigration } from './008-external-calendars';
 
 /** Append-only: a released script is never edited, removed or reordered. */
 export const migrations = [
@@ -14,5 +15,6 @@ export const migrations = [
     logMigration,
     schoolMigration,
     remindersMigration,
-    sharingMigration
+    sharingMigration,
+    externalCalendarsMigration
 ];

@@ -22,8 +22,17 @@ export function countMonthsBetween(fromMonth: Month, toMonth: Month): number {
     return Math.round(dayjs(toMonth).diff(fromMonth, 'month', true));
 }
 
+export function listMonths({ firstDay, lastDay }: DayRange): Month[] {
+    const monthCount = countMonthsBetween(getMonth(firstDay), getMonth(lastDay)) + 1;
+    return Array.from({ length: monthCount }, (_, index) => addMonths(getMonth(firstDay), index));
+}
+
+export function getYearRange(year: number): DayRange {
+    return { firstDay: `${year}-01-01`, lastDay: `${year}-12-31` };
+}
+
 export function listMonthsOfYear(year: number): Month[] {
-    return Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index));
+    return listMonths(getYearRange(year));
 }
 
 export function getMonthRange(month: Month): DayRange {

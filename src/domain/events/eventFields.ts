@@ -12,6 +12,9 @@ import type { EventDraft } from '@/schemas/events/event';
 import type { EventFields, EventPrefill, LocalTiming } from '@/schemas/events/eventFields';
 import type { Day, Time } from '@/schemas/fields';
 
+import { listAlertPresets } from './alerts';
+import { reanchorRule } from './recurrence/repeatPattern';
+
 /** The times that an all-day event takes when it becomes a timed one. */
 const defaultTimes = { startTime: '09:00', endTime: '10:00' };
 
@@ -38,22 +41,34 @@ export function completeTiming({
     return { allDay: false, startDay, startTime, endDay: end.day, endTime: end.time };
 }
 
-export function buildNewEventFields(
+export function buildNewEventDraft(
     prefill: EventPrefill,
     now: { today: Day; time: Time; timeZone: string }
-): EventFields {
-    const start = prefill.startDay
-        ? { startDay: prefill.startDay }
-        : { startDay: now.today, startTime: suggestStartTime(now.today, now) };
-    return {
-        title: prefill.title ?? '',
-        ...completeTiming({ ...prefill, ...start }),
+): EventDraft {
+    const { title = '', categoryId = null, location = '', notes = '', alerts = [], startDay } = prefill;
+    const start = startDay ? { startDay } : { startDay: now.today, startTime: suggestStartTime(now.today, now) };
+    const timing = completeTiming({ ...prefill, ...start });
+    return convertFieldsToDraft({
+        title,
+        ...timing,
         timeZone: now.timeZone,
-        categoryId: prefill.categoryId ?? null,
-        location: '',
-        notes: '',
+        categoryId,
+        location,
+        notes,
         repeatRule: null,
-        alerts: []
+        alerts
+    });
+}
+
+/** Applies `changes` with their consequences: the rule follows the start, and alerts follow the all-day switch. */
+export function applyFieldChanges<Fields extends EventFields>(fields: Fields, changes: Partial<Fields>): Fields {
+    const changedFields = { ...fields, ...changes };
+    const { allDay, alerts } = changedFields;
+    return {
+        ...changedFields,
+        repeatRule: fields.repeatRule && reanchorRule(fields.repeatRule, fields, changedFields),
+        alerts: allDay !== fields.allDay && alerts.length > 0 ? listAlertPresets(allDay).slice(0, 1) : alerts,
+        ...changes
     };
 }
 

@@ -1,3 +1,4 @@
+import { useRetainedRange } from '@/hooks/externalCalendars/useRetainedRange';
 import { type CalendarItem, mapDaysToColors } from '@/domain/calendar/CalendarItem';
 import type { DayRange } from '@/domain/dates/days';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
@@ -22,6 +23,7 @@ function useCalendarFilter(): CalendarFilter {
 
 export function useCalendarItems(range: DayRange, detail: CalendarDetail): CalendarItem[] | undefined {
     const filter = useCalendarFilter();
+    useRetainedRange(range);
     return useDatabaseQuery({
         queryKey: ['calendarItems', range, filter, detail],
         tables: calendarItemTables,
@@ -33,6 +35,7 @@ export function useCalendarItems(range: DayRange, detail: CalendarDetail): Calen
 /** Returns the colour of the first item of each day that has one. */
 export function useBusyDayColors(range: DayRange): Record<Day, string> | undefined {
     const filter = useCalendarFilter();
+    useRetainedRange(range);
     return useDatabaseQuery({
         queryKey: ['busyDayColors', range, filter],
         tables: calendarItemTables,
@@ -42,6 +45,7 @@ export function useBusyDayColors(range: DayRange): Record<Day, string> | undefin
 
 export function useMonthContent(range: DayRange): MonthContent | undefined {
     const filter = useCalendarFilter();
+    useRetainedRange(range);
     return useDatabaseQuery({
         queryKey: ['monthContent', range, filter],
         tables: monthContentTables,

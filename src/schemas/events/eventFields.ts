@@ -25,16 +25,31 @@ function isEndValid(timing: LocalTiming): boolean {
     return timing.startTime <= timing.endTime;
 }
 
-/** The fields of the event editor. */
-export const eventFieldsSchema = z
-    .object({ title, ...localTimingSchema.shape, timeZone, categoryId, location, notes, repeatRule, alerts })
+export const eventEditorSchema = z
+    .object({
+        title,
+        ...localTimingSchema.shape,
+        timeZone,
+        categoryId,
+        location,
+        notes,
+        repeatRule,
+        alerts,
+        calendarId: z.string()
+    })
     .refine(isEndValid, { path: ['endDay'], error: () => i18n.t('validation.endBeforeStart') });
 
-export type EventFields = z.infer<typeof eventFieldsSchema>;
+export type EventEditorValues = z.infer<typeof eventEditorSchema>;
+
+/** An `EventDraft` in the form in which the user edits it. */
+export type EventFields = Omit<EventEditorValues, 'calendarId'>;
 
 /** Route parameters that prefill a new event. They can come from a link, so invalid ones are dropped. */
 export const eventPrefillSchema = z.object({
     title: z.string().optional().catch(undefined),
+    location: location.optional().catch(undefined),
+    notes: notes.optional().catch(undefined),
+    alerts: alerts.optional().catch(undefined),
     categoryId: categoryId.optional().catch(undefined),
     startDay: daySchema.optional().catch(undefined),
     /** With `startDay` and no `startTime`, the event is all-day. */

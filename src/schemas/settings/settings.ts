@@ -20,6 +20,7 @@ export const settingsSchema = z.object({
     calendarMode: z.enum(calendarModes),
     showWeekNumbers: z.boolean(),
     hiddenCategoryNames: z.array(z.string()),
+    defaultCalendarId: z.string(),
     hiddenCalendarIds: z.array(z.string())
 });
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarNotices } from '@/components/externalCalendars/CalendarNotices';
 import { CalendarPages } from '@/components/calendar/CalendarPages';
 import { ModePill } from '@/components/calendar/ModePill';
 import { MonthTitle } from '@/components/calendar/MonthTitle';
@@ -92,6 +93,7 @@ export function CalendarScreen() {
                 actions={actions}
                 addButton={{ label: t('calendar.quickAdd.title'), onPress: () => setIsQuickAddOpen(true) }}
             >
+                <CalendarNotices />
                 <CalendarPages
                     cursor={cursor}
                     selectedDay={hasTwoPanes ? day : undefined}

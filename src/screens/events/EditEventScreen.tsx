@@ -3,25 +3,46 @@ import { useTranslation } from 'react-i18next';
 
 import { EventEditor } from '@/components/events/EventEditor';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
-import { updateRecord } from '@/database/records/recordWrites';
-import { convertDraftToFields, convertFieldsToDraft } from '@/domain/events/eventFields';
+import type { Transaction } from '@/database/Database';
+import { editEvent } from '@/database/events/eventRepository';
+import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
+import { isSeries } from '@/domain/events/recurrence/occurrences';
+import { type OccurrenceParams, useOccurrence } from '@/hooks/events/useOccurrence';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
-import { useRecord } from '@/hooks/records/useRecord';
+import { useFirstLoadedValue } from '@/hooks/ui/useFirstLoadedValue';
+import { type EventDraft, type SeriesScope, seriesScopes } from '@/schemas/events/event';
+import { type EventSubmission, moveLocalEvent } from '@/services/externalCalendars/externalEventWrites';
 
-export function EditEventScreen({ route }: StaticScreenProps<{ id: string }>) {
+/** One occurrence cannot have a rule of its own. */
+function listSeriesScopes(changes: Partial<EventDraft>): readonly SeriesScope[] {
+    return 'repeatRule' in changes ? ['following', 'all'] : seriesScopes;
+}
+
+export function EditEventScreen({ route }: StaticScreenProps<OccurrenceParams>) {
     const { t } = useTranslation();
-    const event = useRecord('event', route.params.id);
     const runWrite = useDatabaseWrite();
-    if (!event) {
-        return event === null ? <NotFoundScreen /> : null;
+    const occurrence = useFirstLoadedValue(useOccurrence(route.params));
+    if (!occurrence) {
+        return occurrence === null ? <NotFoundScreen /> : null;
     }
+    const { event, originalStart, draft } = occurrence;
+
+    async function saveEdit(transaction: Transaction, { changes, scope, calendarId }: EventSubmission) {
+        await editEvent(transaction, event, { originalStart, changes, scope });
+        if (calendarId !== LOCAL_CALENDAR_ID) {
+            await moveLocalEvent(transaction, event.id, calendarId);
+        }
+    }
+
     return (
         <EventEditor
             title={t('events.edit')}
-            initialFields={convertDraftToFields(event)}
-            onSave={(fields) =>
-                runWrite((transaction) => updateRecord(transaction, 'event', event.id, convertFieldsToDraft(fields)))
-            }
+            initialDraft={draft}
+            initialCalendarId={LOCAL_CALENDAR_ID}
+            // Other calendars take a rule but no exceptions to it.
+            canChangeCalendar={event.exceptions.length === 0 && event.extraStarts.length === 0}
+            listScopes={isSeries(event) ? listSeriesScopes : undefined}
+            onSave={(submission) => runWrite((transaction) => saveEdit(transaction, submission))}
         />
     );
 }

@@ -1,32 +1,43 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { EventActions } from '@/components/events/EventActions';
 import { EventSummary } from '@/components/events/EventSummary';
-import { RowCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { UNCATEGORIZED_COLOR } from '@/constants/palette';
-import { deleteRecords } from '@/database/records/recordWrites';
+import { deleteOccurrences } from '@/database/events/eventRepository';
+import { describeAlerts } from '@/domain/events/alerts';
+import { describeRule } from '@/domain/events/recurrence/describeRule';
+import { isSeries } from '@/domain/events/recurrence/occurrences';
+import { getRuleAnchor } from '@/domain/events/recurrence/repeatPattern';
+import { type OccurrenceParams, useOccurrence } from '@/hooks/events/useOccurrence';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
-import { useRecord } from '@/hooks/records/useRecord';
 import { useCategory } from '@/hooks/settings/useCategories';
+import { useSetting } from '@/hooks/settings/useSetting';
+import { useLeaveWhenRemoved } from '@/hooks/ui/useLeaveWhenRemoved';
+import { type SeriesScope, seriesScopes } from '@/schemas/events/event';
 
-export function EventScreen({ route: { params } }: StaticScreenProps<{ id: string }>) {
+export function EventScreen({ route: { params } }: StaticScreenProps<OccurrenceParams>) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const event = useRecord('event', params.id);
-    const category = useCategory(event?.categoryId ?? null);
+    const clockFormat = useSetting('clockFormat');
     const runWrite = useDatabaseWrite();
-    if (!event) {
-        return event === null ? <NotFoundScreen /> : null;
+    const occurrence = useOccurrence(params);
+    const category = useCategory(occurrence?.event.categoryId ?? null);
+    const isMissing = useLeaveWhenRemoved(occurrence);
+    if (!occurrence) {
+        return isMissing ? <NotFoundScreen /> : null;
     }
+    const { event, originalStart, draft } = occurrence;
+    const color = category?.color ?? UNCATEGORIZED_COLOR;
 
-    function deleteEvent() {
+    function deleteEvent(scope: SeriesScope) {
         navigation.goBack();
-        void runWrite((transaction) => deleteRecords(transaction, 'event', [params.id]), {
+        void runWrite((transaction) => deleteOccurrences(transaction, event.id, originalStart, scope), {
             undoText: t('events.deleted')
         });
     }
@@ -44,19 +55,30 @@ export function EventScreen({ route: { params } }: StaticScreenProps<{ id: strin
         >
             <ScrollContent>
                 <EventSummary
-                    details={event}
-                    color={category?.color ?? UNCATEGORIZED_COLOR}
+                    details={draft}
+                    color={color}
                     caption={category?.name}
+                >
+                    {event.repeatRule && (
+                        <ListRow
+                            icon="repeat"
+                            iconColor={color}
+                            title={describeRule(event.repeatRule, getRuleAnchor(event))}
+                        />
+                    )}
+                    {event.alerts.length > 0 && (
+                        <ListRow
+                            icon="bell"
+                            iconColor={color}
+                            title={describeAlerts(draft, clockFormat)}
+                        />
+                    )}
+                </EventSummary>
+                <EventActions
+                    draft={draft}
+                    deleteScopes={isSeries(event) ? seriesScopes : []}
+                    onDelete={deleteEvent}
                 />
-                <RowCard>
-                    <ListRow
-                        icon="trash-2"
-                        tone="danger"
-                        title={t('events.delete')}
-                        hasChevron={false}
-                        onPress={deleteEvent}
-                    />
-                </RowCard>
             </ScrollContent>
         </StackScreen>
     );

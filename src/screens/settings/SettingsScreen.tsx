@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CalendarAccountSettings } from '@/components/externalCalendars/CalendarAccountSettings';
 import { BackupSettingsRows } from '@/components/backup/BackupSettingsRows';
 import { PremiumSettingsRow } from '@/components/premium/PremiumSettingsRow';
 import { NotificationSettings } from '@/components/reminders/NotificationSettings';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
         <StackScreen title={t('settings.title')}>
             <ScrollContent>
                 <SyncStatusCard />
+                <CalendarAccountSettings />
                 <AppearanceSettings />
                 <FormatSettings />
                 <NotificationSettings />

@@ -9,6 +9,7 @@ export interface CalendarItemQuery {
     range: DayRange;
     /** The viewer's time zone. */
     timeZone: string;
+    hiddenCalendarIds: string[];
     categoriesById: Map<string | null, Category>;
 }
 

@@ -1,3 +1,4 @@
+import { externalEventProvider } from '@/services/externalCalendars/externalEvents';
 import type { Orm } from '@/database/Database';
 import { listCategories } from '@/database/settings/categoryRepository';
 import { categoryTable } from '@/database/settings/categoryTable';
@@ -17,7 +18,13 @@ export interface CalendarFilter {
     hiddenCalendarIds: string[];
 }
 
-const overviewProviders = [localEventProvider, sharedEventProvider, examProvider, anniversaryProvider];
+const overviewProviders = [
+    localEventProvider,
+    externalEventProvider,
+    sharedEventProvider,
+    examProvider,
+    anniversaryProvider
+];
 
 /** Classes would fill every weekday of an overview, so only views that show a day in full include them. */
 const providersByDetail = { overview: overviewProviders, full: [...overviewProviders, classProvider] };
@@ -38,7 +45,7 @@ export async function listCalendarItems(
     { timeZone, hiddenCategoryNames, hiddenCalendarIds }: CalendarFilter,
     detail: CalendarDetail
 ): Promise<CalendarItem[]> {
-    const query = { range, timeZone, categoriesById: await loadCategoriesById(orm) };
+    const query = { range, timeZone, hiddenCalendarIds, categoriesById: await loadCategoriesById(orm) };
     const itemLists = await Promise.all(providersByDetail[detail].map((provider) => provider.listItems(orm, query)));
     return itemLists
         .flat()

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
-import { listMonthsOfYear, type Month } from '@/domain/dates/months';
+import { getYearRange, listMonthsOfYear, type Month } from '@/domain/dates/months';
 import { useBusyDayColors } from '@/hooks/calendar/useCalendarContent';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
@@ -19,7 +19,7 @@ interface YearOverviewProps {
 
 export const YearOverview = memo(function YearOverview({ year, width, onOpenMonth }: YearOverviewProps) {
     const styles = useStyles();
-    const busyDayColors = useBusyDayColors({ firstDay: `${year}-01-01`, lastDay: `${year}-12-31` }) ?? {};
+    const busyDayColors = useBusyDayColors(getYearRange(year)) ?? {};
     return (
         <ScrollView
             style={styles.page}

@@ -11,8 +11,9 @@ import { convertBoundaryToWallTime, convertWallTimeToBoundary } from '../recurre
 
 import { getEventUid } from './assembleEvents';
 
+const YEAR_MS = 366 * DAY_MS;
 /** How far beyond the export a VTIMEZONE lists offset changes, for readers that do not know the zone's name. */
-const ZONE_HORIZON_MS = 20 * 365 * DAY_MS;
+const ZONE_HORIZON_MS = 20 * YEAR_MS;
 
 function formatDateTime(epochMs: number): string {
     return convertEpochToInstant(epochMs).slice(0, 19).replace(/[-:]/g, '');
@@ -101,7 +102,7 @@ function formatObservance({ epochMs, offsetBefore, offsetAfter }: OffsetChange):
 
 function formatTimeZones(events: LocalEvent[], exportTime: number): string[] {
     return Object.entries(groupBy(events.filter(hasZonedTimes), 'timeZone')).flatMap(([timeZone, zoneEvents]) => {
-        const from = Math.min(...zoneEvents.map(({ start }) => Date.parse(start))) - DAY_MS;
+        const from = Math.min(...zoneEvents.map(({ start }) => Date.parse(start))) - YEAR_MS;
         return wrapComponent('VTIMEZONE', [
             `TZID:${timeZone}`,
             ...listOffsetChanges(timeZone, from, exportTime + ZONE_HORIZON_MS).flatMap(formatObservance)

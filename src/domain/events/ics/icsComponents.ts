@@ -42,9 +42,10 @@ export class IcsComponentError extends Error {
 
 /** Returns the text of each top-level component. Parsing them one by one confines a syntax error to its component. */
 export function splitComponents(fileText: string): string[] {
+    // Spaces at the end of a line are content only where the line is folded.
     const text = fileText
         .replace(/\r\n?/g, '\n')
-        .replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1')
+        .replace(/[ \t]+\n(?![ \t])/g, '\n')
         .trim();
     if (!/^BEGIN:VCALENDAR$/im.test(text)) {
         throw new IcsFileError('notCalendar');

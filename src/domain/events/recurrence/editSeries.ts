@@ -6,6 +6,7 @@ import type { EventDetails, EventDraft, EventException, LocalEvent, SeriesScope 
 
 import { alignStartToRule } from './expandRule';
 import { buildDetailsAt, findFirstOriginalStart, findOccurrenceDetails, isSeries } from './occurrences';
+import { getRuleAnchor, reanchorRule } from './repeatPattern';
 import { convertBoundaryToWallTime, convertWallTimeToBoundary } from './ruleParts';
 import { splitSeries } from './splitSeries';
 
@@ -19,9 +20,17 @@ export interface OccurrenceEdit {
     scope: SeriesScope;
 }
 
-/** Returns the fields that the user changed. The timing fields are included all together or not at all. */
+/**
+ * Returns the fields that the user changed. The timing fields are included all together or not at all, and a rule
+ * that only followed the start to another day does not count as changed.
+ */
 export function pickDraftChanges(draft: EventDraft, initialDraft: EventDraft): Partial<EventDraft> {
-    const changes = pickChangedFields(draft, initialDraft);
+    const initialRule = initialDraft.repeatRule;
+    const followingRule = initialRule && reanchorRule(initialRule, getRuleAnchor(initialDraft), getRuleAnchor(draft));
+    const changes = pickChangedFields(
+        draft.repeatRule === followingRule ? { ...draft, repeatRule: initialRule } : draft,
+        initialDraft
+    );
     return changes.start || changes.end ? { ...changes, ...pick(draft, 'allDay', 'start', 'end') } : changes;
 }
 
@@ -62,9 +71,12 @@ function editAllOccurrences(
     const shiftMs = convertBoundaryToWallTime(timing.start, timing) - convertBoundaryToWallTime(originalStart, event);
     const shiftWallTime = (start: string) => convertBoundaryToWallTime(start, event) + shiftMs;
     const shiftStart = (start: string) => convertWallTimeToBoundary(shiftWallTime(start), timing);
-    const startWallTime = changes.repeatRule
-        ? alignStartToRule(changes.repeatRule, shiftWallTime(event.start))
-        : shiftWallTime(event.start);
+    const oldAnchor = getRuleAnchor({ ...event, start: originalStart });
+    const repeatRule =
+        changes.repeatRule ?? (event.repeatRule && reanchorRule(event.repeatRule, oldAnchor, getRuleAnchor(timing)));
+    const shiftedStart = shiftWallTime(event.start);
+    const startWallTime =
+        repeatRule && repeatRule !== event.repeatRule ? alignStartToRule(repeatRule, shiftedStart) : shiftedStart;
     const { allDay, start, end } = buildDetailsAt(timing, convertWallTimeToBoundary(startWallTime, timing));
 
     function updateOverride({ originalStart: overriddenStart, override }: EventException): EventDetails | null {
@@ -82,6 +94,7 @@ function editAllOccurrences(
         allDay,
         start,
         end,
+        repeatRule,
         extraStarts: event.extraStarts.map(shiftStart),
         exceptions: event.exceptions.map((exception) => ({
             originalStart: shiftStart(exception.originalStart),

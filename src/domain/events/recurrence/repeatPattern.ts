@@ -7,6 +7,7 @@ import { decodeWallTime, encodeWallTime } from '@/domain/dates/timeZones';
 import type { Day } from '@/schemas/fields';
 
 import {
+    convertBoundaryToWallTime,
     formatRuleParts,
     formatUntil,
     parseRuleParts,
@@ -35,6 +36,10 @@ export interface RepeatPattern {
 
 export interface RuleAnchor extends TimeBasis {
     startDay: Day;
+}
+
+export function getRuleAnchor({ start, allDay, timeZone }: TimeBasis & { start: string }): RuleAnchor {
+    return { allDay, timeZone, startDay: decodeWallTime(convertBoundaryToWallTime(start, { allDay, timeZone })).day };
 }
 
 export function buildPattern(startDay: Day, fields: Partial<RepeatPattern> = {}): RepeatPattern {

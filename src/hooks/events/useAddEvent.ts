@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { createEvent } from '@/database/events/eventRepository';
+import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
+import { formatShortDay } from '@/domain/dates/dateLabels';
+import { getEventPosition } from '@/domain/events/getEventPosition';
+import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
+import { useShowToast } from '@/hooks/ui/useShowToast';
+import type { EventDraft } from '@/schemas/events/event';
+import { createExternalEvent } from '@/services/externalCalendars/externalEventWrites';
+
+import { useViewer } from './useViewer';
+
+/** Returns a function that adds an event to a calendar and tells the user its day. `id` applies to a local event. */
+export function useAddEvent(): (draft: EventDraft, calendarId: string, id?: string) => Promise<boolean> {
+    const { t } = useTranslation();
+    const { today, timeZone } = useViewer();
+    const runWrite = useDatabaseWrite();
+    const showToast = useShowToast();
+    return async (draft, calendarId, id) => {
+        const text = t('calendar.quickAdd.addedOn', {
+            day: formatShortDay(getEventPosition(draft, timeZone).firstDay, today)
+        });
+        if (calendarId === LOCAL_CALENDAR_ID) {
+            return runWrite((transaction) => createEvent(transaction, draft, id), { undoText: text });
+        }
+        const isSaved = await runWrite((transaction) => createExternalEvent(transaction, calendarId, draft));
+        if (isSaved) {
+            showToast({ text });
+        }
+        return isSaved;
+    };
+}

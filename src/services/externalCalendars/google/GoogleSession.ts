@@ -1,0 +1,114 @@
+import {
+    GOOGLE_CALLBACK_PATH,
+    GOOGLE_TOKEN_PATH,
+    type GoogleTokenReply,
+    googleTokenReplySchema,
+    type GoogleTokenRequest
+} from '@protocol/google';
+import axios from 'axios';
+import { z } from 'zod';
+
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+import type { PlatformServices } from '@/platform/PlatformServices';
+import { CalendarSourceError } from '@/platform/calendars/CalendarSource';
+
+export const GOOGLE_TIMEOUT_MS = 30 * SECOND_MS;
+const REFRESH_TOKEN_KEY = 'googleRefreshToken';
+const SCOPES = [
+    'https://www.googleapis.com/auth/calendar.events',
+    'https://www.googleapis.com/auth/calendar.calendarlist.readonly'
+];
+
+const invalidGrantSchema = z.object({ code: z.literal('invalid_grant') });
+
+export type SignInResult = 'connected' | 'cancelled' | 'scopesMissing';
+
+/** The OAuth tokens of one Google account. The access token stays in memory. */
+export interface GoogleSession {
+    signIn: () => Promise<SignInResult>;
+    signOut: () => Promise<void>;
+    /** Throws `unauthorized` only when Google has refused the refresh token. */
+    getAccessToken: () => Promise<string>;
+    discardAccessToken: () => void;
+}
+
+/** Returns null when the build has no server address or Google client id. */
+export function createGoogleSession({
+    config,
+    clock,
+    google,
+    network,
+    tokenStore
+}: PlatformServices): GoogleSession | null {
+    const { apiBaseUrl, googleClientId } = config;
+    if (!apiBaseUrl || !googleClientId) {
+        return null;
+    }
+    const server = axios.create({
+        baseURL: apiBaseUrl,
+        adapter: network.httpAdapter,
+        timeout: GOOGLE_TIMEOUT_MS,
+        validateStatus: null
+    });
+    let accessToken: { value: string; expiresAt: number } | null = null;
+
+    async function requestTokens(grant: GoogleTokenRequest): Promise<GoogleTokenReply> {
+        const { status, data } = await server.post<unknown>(GOOGLE_TOKEN_PATH, grant);
+        if (invalidGrantSchema.safeParse(data).success) {
+            throw new CalendarSourceError('unauthorized', `Google refused the ${grant.grantType} grant`);
+        }
+        if (status !== 200) {
+            throw new Error(`POST ${GOOGLE_TOKEN_PATH} returned status ${status}`);
+        }
+        return googleTokenReplySchema.parse(data);
+    }
+
+    async function storeTokens(reply: GoogleTokenReply): Promise<string> {
+        if (reply.refreshToken) {
+            await tokenStore.writeToken(REFRESH_TOKEN_KEY, reply.refreshToken);
+        }
+        accessToken = {
+            value: reply.accessToken,
+            expiresAt: clock.getCurrentTime() + reply.expiresInSeconds * SECOND_MS - MINUTE_MS
+        };
+        return reply.accessToken;
+    }
+
+    return {
+        async signIn() {
+            const authorization = await google.requestAuthorization({
+                authorizationUrl: google.endpoints.authorizationUrl,
+                clientId: googleClientId,
+                redirectUri: server.getUri({ url: GOOGLE_CALLBACK_PATH }),
+                scopes: SCOPES
+            });
+            if (!authorization) {
+                return 'cancelled';
+            }
+            const reply = await requestTokens({ grantType: 'authorization_code', ...authorization });
+            // Google's consent page lets the user clear each scope.
+            if (SCOPES.some((scope) => reply.scope?.split(' ').includes(scope) === false)) {
+                return 'scopesMissing';
+            }
+            await storeTokens(reply);
+            return 'connected';
+        },
+        async signOut() {
+            accessToken = null;
+            await tokenStore.deleteToken(REFRESH_TOKEN_KEY);
+        },
+        async getAccessToken() {
+            if (accessToken && clock.getCurrentTime() < accessToken.expiresAt) {
+                return accessToken.value;
+            }
+            const refreshToken = await tokenStore.readToken(REFRESH_TOKEN_KEY);
+            if (!refreshToken) {
+                throw new CalendarSourceError('unauthorized', `No token is stored under "${REFRESH_TOKEN_KEY}"`);
+            }
+            return storeTokens(await requestTokens({ grantType: 'refresh_token', refreshToken }));
+        },
+        discardAccessToken() {
+            accessToken = null;
+        }
+    };
+}
