@@ -17,8 +17,6 @@ import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 const RootStack = createNativeStackNavigator({
-    // Also puts the tabs beneath a screen that is opened by a link.
-    initialRouteName: 'Home',
     screenOptions: { headerShown: false },
     layout: ({ children }) => (
         <OverlayHost>
@@ -46,7 +44,8 @@ declare module '@react-navigation/core' {
 
 const Navigation = createStaticNavigation(RootStack);
 
-const linking = { prefixes: ['fernday://'] };
+// `initialRouteName` puts the tabs beneath a screen that is opened by a link.
+const linking = { prefixes: ['fernday://'], config: { initialRouteName: 'Home' } };
 
 export function RootNavigator() {
     const { t } = useTranslation();

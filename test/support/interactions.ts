@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
 import { getOpenPicker } from './dateTimePickerMock';
@@ -12,6 +12,14 @@ export async function pressControl(role: Role, name: string | RegExp): Promise<v
 
 export function pressButton(name: string | RegExp): Promise<void> {
     return pressControl('button', name);
+}
+
+/** Opens the drawer and presses a control in it. */
+export async function pressDrawerControl(label: string): Promise<void> {
+    await pressButton('Open menu');
+    // The drawer reveals itself to accessibility through an animated prop, which Jest does not apply.
+    const options = { includeHiddenElements: true };
+    await userEvent.press(await within(await screen.findByTestId('drawer', options)).findByText(label, options));
 }
 
 /** Replaces the text of the input labelled `label`, leaving the focus in it. */

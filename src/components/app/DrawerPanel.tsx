@@ -30,7 +30,10 @@ export function DrawerPanel() {
         'name'
     );
     return (
-        <View style={styles.panel}>
+        <View
+            testID="drawer"
+            style={styles.panel}
+        >
             <DrawerBanner />
             <ScrollView
                 contentContainerStyle={[

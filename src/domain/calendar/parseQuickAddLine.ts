@@ -28,16 +28,25 @@ const UNAMBIGUOUS_DATE =
 /** Matches that are amounts rather than dates: "for 2 hours", "5 m". */
 const DURATION = /^(for |the |a |an )?[\d.]* ?(s|m|h|d|w|y|sec|second|min|minute|hr|hour|day|week|month|year)s?$/i;
 const LEADING_PREPOSITION = /\b(on|at|by|from|for|due|until)\s+$/i;
-/** chrono attaches these words to a date beside them, as in "Film night Friday". */
-const LEADING_NOUN = /^(morning|afternoon|evening|night|weekend)\s+/i;
+/** These nouns date an item only after a day, as in "Friday night" but not "Film night Friday". */
+const DAY_PART_NOUN = /(\S*\s*)\b(morning|afternoon|evening|night|weekend)\b/gi;
+const DAY_WORD = /(day|tomorrow|this|next|the)\s+$/i;
 /** "At 3" means the afternoon up to this hour. */
 const LAST_AFTERNOON_HOUR = 6;
 
-function isIntendedDate(result: ParsedResult, line: string): boolean {
-    const isPossessive = /^['’]s\b/.test(line.slice(result.index + result.text.length));
-    const isYearWithoutDay =
-        result.start.isCertain('year') && !result.start.isCertain('day') && !/\b(next|in)\b/i.test(result.text);
-    return UNAMBIGUOUS_DATE.test(result.text) && !DURATION.test(result.text) && !isPossessive && !isYearWithoutDay;
+/** Replaces ordinary uses of day part nouns with filler of the same length, so that offsets stay valid. */
+function maskOrdinaryNouns(line: string): string {
+    return line.replace(DAY_PART_NOUN, (match, previousWord: string, noun: string) =>
+        DAY_WORD.test(previousWord) ? match : previousWord + 'x'.repeat(noun.length)
+    );
+}
+
+function isIntendedDate({ index, text, start }: ParsedResult, line: string): boolean {
+    const followingText = line.slice(index + text.length);
+    const isPossessive = /^['’]s\b/.test(followingText);
+    const isQuantity = /^at \d+$/i.test(text) && /^ (?!(at|in|on|to|for|with)\b)[a-z]/i.test(followingText);
+    const isYearWithoutDay = start.isCertain('year') && !start.isCertain('day') && !/\b(next|in)\b/i.test(text);
+    return UNAMBIGUOUS_DATE.test(text) && !(DURATION.test(text) || isPossessive || isQuantity || isYearWithoutDay);
 }
 
 function readDay(components: ParsedComponents): Day {
@@ -68,16 +77,15 @@ function readTiming({ start, end, text }: ParsedResult): QuickAddTiming {
 }
 
 function getSpan({ index, text }: ParsedResult, line: string): TextSpan {
-    const nounLength = LEADING_NOUN.exec(text)?.[0].length;
     const prepositionLength = LEADING_PREPOSITION.exec(line.slice(0, index))?.[0].length ?? 0;
-    return { start: index + (nounLength ?? -prepositionLength), end: index + text.length };
+    return { start: index - prepositionLength, end: index + text.length };
 }
 
 /** Splits a line such as "Dentist tomorrow 3pm" into a title, a timing and the spans that gave the timing. */
 export function parseQuickAddLine(line: string, { today, isMonthFirst }: ParseOptions) {
     const parser = isMonthFirst ? en.casual : en.GB;
     const results = parser
-        .parse(line, dayjs(today).toDate(), { forwardDate: true })
+        .parse(maskOrdinaryNouns(line), dayjs(today).toDate(), { forwardDate: true })
         .filter((result) => isIntendedDate(result, line));
 
     const timing: QuickAddTiming = {};
