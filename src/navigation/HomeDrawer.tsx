@@ -3,6 +3,7 @@ import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer
 
 import { TabBar } from './TabBar';
 
+import { useLayout } from '@/hooks/ui/useLayout';
 import { DrawerPanel } from '@/components/app/DrawerPanel';
 import { InertView } from '@/components/ui/overlays/InertView';
 import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
@@ -21,6 +22,8 @@ const Tabs = createBottomTabNavigator({
         Notes: { screen: NotesScreen, linking: 'notes' },
         School: { screen: SchoolScreen, linking: 'school' }
     }
+}).with(function ResponsiveTabs({ Navigator }) {
+    return <Navigator screenOptions={{ tabBarPosition: useLayout().isWide ? 'left' : 'bottom' }} />;
 });
 
 function DrawerContent() {

@@ -12,6 +12,7 @@ import { premiumScreens } from './premiumScreens';
 import { reminderScreens } from './reminderScreens';
 import { schoolScreens } from './schoolScreens';
 
+import { GlobalCommands } from '@/components/app/GlobalCommands';
 import { NotificationLinkHandler } from '@/components/reminders/NotificationLinkHandler';
 import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -21,6 +22,7 @@ const RootStack = createNativeStackNavigator({
     layout: ({ children }) => (
         <OverlayHost>
             {children}
+            <GlobalCommands />
             <NotificationLinkHandler />
         </OverlayHost>
     ),

@@ -5,6 +5,7 @@ import type { SyncPlatform } from './SyncPlatform';
 import type { DeviceCalendarSource } from './calendars/CalendarSource';
 import type { GoogleAccess } from './google/GoogleAccess';
 import type { Clock } from './clock/Clock';
+import type { CommandSource } from './commands/CommandSource';
 import type { AppConfig } from './config/AppConfig';
 import type { DocumentExchange } from './documents/DocumentExchange';
 import type { Haptics } from './haptics/Haptics';
@@ -17,6 +18,8 @@ import type { KeyValueStore } from './storage/KeyValueStore';
 export interface PlatformServices extends SyncPlatform, LogPlatform, ReminderPlatform, PremiumPlatform {
     config: AppConfig;
     clock: Clock;
+    /** Null on phones and tablets. */
+    commandSource: CommandSource | null;
     /** Null on the desktop. */
     deviceCalendarSource: DeviceCalendarSource | null;
     google: GoogleAccess;

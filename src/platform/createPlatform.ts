@@ -6,6 +6,7 @@ import type { PlatformServices } from './PlatformServices';
 import { createDeviceCalendarSource } from './calendars/createDeviceCalendarSource';
 import { systemGoogleAccess } from './google/systemGoogleAccess';
 import { systemClock } from './clock/systemClock';
+import { systemCommandSource } from './commands/systemCommandSource';
 import { readAppConfig } from './config/readAppConfig';
 import { createLogPlatform } from './createLogPlatform';
 import { createPremiumPlatform } from './createPremiumPlatform';
@@ -21,6 +22,7 @@ export function createPlatform(): PlatformServices {
     return {
         config: readAppConfig(),
         clock: systemClock,
+        commandSource: systemCommandSource,
         deviceCalendarSource: createDeviceCalendarSource(systemClock),
         google: systemGoogleAccess,
         documentExchange: systemDocumentExchange,

@@ -19,6 +19,8 @@ export interface ConfirmationRequest {
 export interface OverlayState {
     toast: ToastMessage | null;
     confirmation: ConfirmationRequest | null;
+    /** The add button of the focused tab, which the navigation rail shows. */
+    addAction: { label: string; onPress: () => void } | undefined;
     /** The open sheets and dialogs, topmost last. */
     overlayIds: string[];
 }
@@ -26,5 +28,5 @@ export interface OverlayState {
 export type OverlayStore = StoreApi<OverlayState>;
 
 export function createOverlayStore(): OverlayStore {
-    return createStore<OverlayState>(() => ({ toast: null, confirmation: null, overlayIds: [] }));
+    return createStore<OverlayState>(() => ({ toast: null, confirmation: null, addAction: undefined, overlayIds: [] }));
 }

@@ -66,6 +66,7 @@ export function createTestPlatform(clockOptions: TestClockOptions = {}) {
     const platform = {
         config,
         clock: createTestClock(clockOptions),
+        commandSource: null,
         deviceCalendarSource: createFakeCalendarSource(),
         google: {
             endpoints: {

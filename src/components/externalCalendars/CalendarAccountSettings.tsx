@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IcsSettingsRows } from '@/components/events/IcsSettingsRows';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { palette } from '@/constants/palette';
 import { useExternalCalendars } from '@/hooks/externalCalendars/useExternalCalendars';
 import { useAppServices } from '@/hooks/useAppServices';
@@ -18,22 +17,19 @@ export function CalendarAccountSettings() {
     const { google, deviceCloud } = useAppServices().externalCalendars.connections;
     const calendarCount = useExternalCalendars()?.length ?? 0;
     return (
-        <>
-            <SectionTitle title={t('externalCalendars.settingsTitle')} />
-            <RowCard>
-                {google && <GoogleAccountRow connection={google} />}
-                {deviceCloud && <DeviceCalendarsRow connection={deviceCloud} />}
-                {calendarCount > 0 && (
-                    <ListRow
-                        icon="layers"
-                        iconColor={palette.purple}
-                        title={t('externalCalendars.title')}
-                        value={String(calendarCount)}
-                        onPress={() => navigation.navigate('Calendars')}
-                    />
-                )}
-                <IcsSettingsRows />
-            </RowCard>
-        </>
+        <RowCard>
+            {google && <GoogleAccountRow connection={google} />}
+            {deviceCloud && <DeviceCalendarsRow connection={deviceCloud} />}
+            {calendarCount > 0 && (
+                <ListRow
+                    icon="layers"
+                    iconColor={palette.purple}
+                    title={t('externalCalendars.title')}
+                    value={String(calendarCount)}
+                    onPress={() => navigation.navigate('Calendars')}
+                />
+            )}
+            <IcsSettingsRows />
+        </RowCard>
     );
 }

@@ -6,7 +6,6 @@ import { DesignSettingsRows } from '@/components/premium/DesignSettingsRows';
 import { RowCard } from '@/components/ui/Card';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/layout';
 import { palette } from '@/constants/palette';
@@ -23,35 +22,32 @@ export function AppearanceSettings() {
     const theme = useSetting('theme');
     const categories = useCategories('event');
     return (
-        <>
-            <SectionTitle title={t('settings.appearance')} />
-            <RowCard>
-                <View style={styles.theme}>
-                    <SegmentedControl
-                        label={t('settings.theme.label')}
-                        options={themePreferences.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
-                        value={theme}
-                        onChange={(value) => updateSettings({ theme: value })}
-                    />
+        <RowCard>
+            <View style={styles.theme}>
+                <SegmentedControl
+                    label={t('settings.theme.label')}
+                    options={themePreferences.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
+                    value={theme}
+                    onChange={(value) => updateSettings({ theme: value })}
+                />
+            </View>
+            <ListRow
+                icon="droplet"
+                iconColor={palette.purple}
+                title={t('settings.categories.title')}
+                onPress={() => navigation.navigate('Categories')}
+            >
+                <View style={styles.dots}>
+                    {categories.slice(0, MAX_PREVIEW_DOTS).map(({ id, color }) => (
+                        <ColorDot
+                            key={id}
+                            color={color}
+                        />
+                    ))}
                 </View>
-                <ListRow
-                    icon="droplet"
-                    iconColor={palette.purple}
-                    title={t('settings.categories.title')}
-                    onPress={() => navigation.navigate('Categories')}
-                >
-                    <View style={styles.dots}>
-                        {categories.slice(0, MAX_PREVIEW_DOTS).map(({ id, color }) => (
-                            <ColorDot
-                                key={id}
-                                color={color}
-                            />
-                        ))}
-                    </View>
-                </ListRow>
-                <DesignSettingsRows />
-            </RowCard>
-        </>
+            </ListRow>
+            <DesignSettingsRows />
+        </RowCard>
     );
 }
 

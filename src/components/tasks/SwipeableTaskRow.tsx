@@ -6,6 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { TaskRow, type TaskRowProps } from './TaskRow';
 
+import { IconButton } from '@/components/ui/IconButton';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { ANIMATION_DURATION_MS, spacing } from '@/constants/layout';
@@ -28,6 +30,8 @@ export function SwipeableTaskRow({ task, actions = [], children }: TaskRowProps)
     const { postponeTask } = useTaskActions();
     const offset = useSharedValue(0);
     const targetLabel = formatRelativeDay(getPostponedDay(task.day, today), today);
+    const postponeLabel = t('tasks.moveTo', { day: targetLabel });
+    const { isWide } = useLayout();
 
     function handlePostpone() {
         haptics.playImpact();
@@ -77,11 +81,17 @@ export function SwipeableTaskRow({ task, actions = [], children }: TaskRowProps)
                 <Animated.View style={rowStyle}>
                     <TaskRow
                         task={task}
-                        actions={[
-                            { label: t('tasks.moveTo', { day: targetLabel }), onActivate: handlePostpone },
-                            ...actions
-                        ]}
+                        actions={[{ label: postponeLabel, onActivate: handlePostpone }, ...actions]}
                     >
+                        {isWide && (
+                            <IconButton
+                                icon="corner-down-right"
+                                variant="plain"
+                                tone="textMuted"
+                                label={postponeLabel}
+                                onPress={handlePostpone}
+                            />
+                        )}
                         {children}
                     </TaskRow>
                 </Animated.View>

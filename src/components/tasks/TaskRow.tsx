@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ChecklistRow, type RowAction } from '@/components/ui/ChecklistRow';
 import { useCategoryColor } from '@/hooks/settings/useCategories';
@@ -16,13 +16,23 @@ export function TaskRow({ task, actions, children }: TaskRowProps) {
     const navigation = useNavigation();
     const { toggleTask } = useTaskActions();
     const color = useCategoryColor(task.categoryId);
+    // The checkbox changes at once; `task` replaces the toggled copy when the write has been read back.
+    const [toggledTask, setToggledTask] = useState<Task | null>(null);
+
+    async function handleToggle() {
+        setToggledTask(task);
+        if (!(await toggleTask(task))) {
+            setToggledTask(null);
+        }
+    }
+
     return (
         <ChecklistRow
             title={task.title}
             subtitle={task.note}
             color={color}
-            isDone={task.done}
-            onToggle={() => void toggleTask(task)}
+            isDone={toggledTask === task ? !task.done : task.done}
+            onToggle={() => void handleToggle()}
             onOpen={() => navigation.navigate('EditTask', { id: task.id })}
             actions={actions}
         >

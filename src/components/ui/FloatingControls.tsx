@@ -4,20 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { AddButton, type AddButtonProps } from './AddButton';
 import { ToastOutlet } from './overlays/ToastOutlet';
 
+import { useCommands } from '@/hooks/ui/useCommands';
 import { spacing } from '@/constants/layout';
 
 interface FloatingControlsProps {
     addButton?: AddButtonProps;
+    isAddButtonInRail?: boolean;
     bottomInset?: number;
 }
 
 /** The toast and the add button, side by side at the bottom of a screen. */
-export function FloatingControls({ addButton, bottomInset = 0 }: FloatingControlsProps) {
+export function FloatingControls({ addButton, isAddButtonInRail, bottomInset = 0 }: FloatingControlsProps) {
     const isFocused = useIsFocused();
+    useCommands({ newItem: addButton?.onPress }, isFocused);
     return (
         <View style={[styles.controls, { bottom: bottomInset + 12 }]}>
             <View style={styles.toast}>{isFocused && <ToastOutlet position="bottom" />}</View>
-            {addButton && <AddButton {...addButton} />}
+            {addButton && !isAddButtonInRail && <AddButton {...addButton} />}
         </View>
     );
 }

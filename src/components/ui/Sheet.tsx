@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Text } from './Text';
 import { DialogFrame } from './overlays/DialogFrame';
@@ -26,7 +26,8 @@ interface SheetProps {
  * live inside them (`FormTextField` does this); otherwise the cursor jumps while typing.
  */
 export function Sheet({ title, header, hasUnsavedChanges = false, onClose, children }: SheetProps) {
-    const { isWide } = useLayout();
+    // Changing the frame on rotation would remount the content and lose its input.
+    const [isWide] = useState(useLayout().isWide);
     const confirmDiscard = useConfirmDiscard();
     const content = (
         <>

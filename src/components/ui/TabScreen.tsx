@@ -1,5 +1,5 @@
-import { DrawerActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { DrawerActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { FloatingControls } from './FloatingControls';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+import { useAppServices } from '@/hooks/useAppServices';
 import { sizes } from '@/constants/layout';
 import { useLayout } from '@/hooks/ui/useLayout';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -31,6 +32,15 @@ export function TabScreen({ title, actions, addButton, background = 'background'
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     const safeArea = { paddingTop: insets.top, paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right };
+    const { overlayStore } = useAppServices();
+    const isFocused = useIsFocused();
+
+    useEffect(() => {
+        if (isFocused) {
+            overlayStore.setState({ addAction: addButton });
+        }
+    }, [addButton, isFocused, overlayStore]);
+
     return (
         <View style={[styles.screen, safeArea, { backgroundColor: colors[background] }]}>
             <View style={styles.header}>
@@ -59,7 +69,10 @@ export function TabScreen({ title, actions, addButton, background = 'background'
             </View>
             <View style={styles.screen}>
                 {children}
-                <FloatingControls addButton={addButton} />
+                <FloatingControls
+                    addButton={addButton}
+                    isAddButtonInRail={isWide}
+                />
             </View>
         </View>
     );

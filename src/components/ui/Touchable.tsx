@@ -1,9 +1,21 @@
-import { useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type KeyboardEvent, useState } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
 }
+
+// react-native-web presses only buttons with the space key, although checkboxes, radios and tabs expect it too.
+const keyboardProps = Platform.select({
+    web: {
+        onKeyDown(event: KeyboardEvent<HTMLElement>) {
+            if (event.key === ' ' && event.target === event.currentTarget && event.currentTarget.role !== 'button') {
+                event.preventDefault();
+                event.currentTarget.click();
+            }
+        }
+    }
+});
 
 /** The base of every control: a button with press, hover and disabled feedback. */
 export function Touchable({ style, disabled, ...props }: TouchableProps) {
@@ -20,6 +32,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
                 pressed && styles.pressed,
                 disabled && styles.disabled
             ]}
+            {...keyboardProps}
             {...props}
         />
     );

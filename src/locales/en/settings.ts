@@ -2,6 +2,24 @@ export const settings = {
     title: 'Settings',
     appearance: 'Appearance',
     formats: 'Dates and units',
+    notifications: 'Notifications',
+    shortcuts: {
+        title: 'Keyboard shortcuts',
+        commands: {
+            newItem: 'New item',
+            search: 'Search',
+            today: 'Go to today',
+            previous: 'Previous',
+            next: 'Next',
+            openCalendar: 'Calendar',
+            openTasks: 'Tasks',
+            openLog: 'Log',
+            openNotes: 'Notes',
+            openSchool: 'School',
+            openSettings: 'Settings',
+            showShortcuts: 'Show these shortcuts'
+        }
+    },
     accountAndData: 'Account and data',
     theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     weekStart: 'Week starts on',

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCommands } from '@/hooks/ui/useCommands';
 import { CalendarNotices } from '@/components/externalCalendars/CalendarNotices';
 import { CalendarPages } from '@/components/calendar/CalendarPages';
 import { ModePill } from '@/components/calendar/ModePill';
@@ -47,6 +48,7 @@ export function CalendarScreen() {
         },
         [showMonth, updateSettings]
     );
+    useCommands({ today: cursor.showToday, previous: () => stepPeriod(-1), next: () => stepPeriod(1) }, useIsFocused());
 
     const actions = (
         <>

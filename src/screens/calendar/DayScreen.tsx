@@ -1,7 +1,9 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addDays } from '@/domain/dates/days';
+import { useCommands } from '@/hooks/ui/useCommands';
 import { DayPager, type DaySegment } from '@/components/calendar/day/DayPager';
 import { WeekStrip } from '@/components/calendar/day/WeekStrip';
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
@@ -20,6 +22,16 @@ export function DayScreen({ route: { params } }: StaticScreenProps<DayParams>) {
     const today = useToday();
     const setParams = useSetRouteParams<DayParams>();
     const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+    const stepDay = (step: number) => setParams({ day: addDays(params.day, step) });
+    useCommands(
+        {
+            newItem: () => setIsQuickAddOpen(true),
+            today: () => setParams({ day: today }),
+            previous: () => stepDay(-1),
+            next: () => stepDay(1)
+        },
+        useIsFocused()
+    );
     if (!daySchema.safeParse(params.day).success) {
         return <NotFoundScreen />;
     }

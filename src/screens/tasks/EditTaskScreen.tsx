@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useFirstLoadedValue } from '@/hooks/ui/useFirstLoadedValue';
 import { TaskEditor } from '@/components/tasks/TaskEditor';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { pickChangedFields } from '@/domain/records/pickChangedFields';
@@ -10,7 +11,7 @@ import { taskDraftSchema } from '@/schemas/tasks/task';
 
 export function EditTaskScreen({ route }: StaticScreenProps<{ id: string }>) {
     const { t } = useTranslation();
-    const task = useRecord('task', route.params.id);
+    const task = useFirstLoadedValue(useRecord('task', route.params.id));
     const { editTask, deleteTask } = useTaskActions();
     if (!task) {
         return task === null ? <NotFoundScreen /> : null;

@@ -7,11 +7,8 @@ import { DayPageEditor } from './DayPageEditor';
 import { Pager } from '@/components/ui/Pager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { sizes, spacing } from '@/constants/layout';
-import { addDays, countDaysBetween } from '@/domain/dates/days';
+import { daySequence } from '@/domain/calendar/calendarPeriods';
 import type { Day } from '@/schemas/fields';
-
-/** The day of page 0. */
-const ORIGIN_DAY = '2000-01-01';
 
 const segments = ['overview', 'page'] as const;
 
@@ -31,7 +28,7 @@ export function DayPager({ day, segment, onDayChange, onSegmentChange }: DayPage
     function handlePageChange(pageIndex: number) {
         // Otherwise typing would continue in the previous day's diary.
         Keyboard.dismiss();
-        onDayChange(addDays(ORIGIN_DAY, pageIndex));
+        onDayChange(daySequence.getFirstDay(pageIndex));
     }
 
     return (
@@ -51,9 +48,9 @@ export function DayPager({ day, segment, onDayChange, onSegmentChange }: DayPage
                 />
             ) : (
                 <Pager
-                    pageIndex={countDaysBetween(ORIGIN_DAY, day)}
+                    pageIndex={daySequence.getIndex(day)}
                     onPageChange={handlePageChange}
-                    renderPage={(pageIndex) => <DayOverview day={addDays(ORIGIN_DAY, pageIndex)} />}
+                    renderPage={(pageIndex) => <DayOverview day={daySequence.getFirstDay(pageIndex)} />}
                 />
             )}
         </>

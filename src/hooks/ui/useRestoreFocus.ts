@@ -1,0 +1,2 @@
+/** Phones have no keyboard focus to restore. */
+export function useRestoreFocus(): void {}
