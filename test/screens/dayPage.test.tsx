@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTask } from '../support/builders';
+import { enterText, pressButton, pressControl, swipePager } from '../support/interactions';
+import { renderApp, restartApp } from '../support/renderApp';
+
+const DAY_PATH = '/day/2027-01-14';
+const fridayTask = buildTask({ title: 'Pack', day: '2027-01-15' });
+
+afterEach(() => jest.spyOn(console, 'error').mockRestore());
+
+describe('the Day page', () => {
+    it('shows the next day on a swipe', async () => {
+        await renderApp({ path: DAY_PATH, records: { task: [fridayTask] } });
+
+        await swipePager(1);
+
+        expect(await screen.findByRole('checkbox', { name: 'Pack' })).toBeOnTheScreen();
+    });
+
+    it('shows a day chosen in the week strip', async () => {
+        await renderApp({ path: DAY_PATH, records: { task: [fridayTask] } });
+
+        await pressButton('Friday 15 January');
+
+        expect(await screen.findByRole('checkbox', { name: 'Pack' })).toBeOnTheScreen();
+    });
+
+    it('keeps the page text after a restart', async () => {
+        const { platform } = await renderApp({ path: `${DAY_PATH}?segment=page` });
+        await enterText('Page text', 'Route for Saturday');
+
+        await restartApp(platform, `${DAY_PATH}?segment=page`);
+
+        expect(await screen.findByDisplayValue('Route for Saturday')).toBeOnTheScreen();
+    });
+
+    it('explains a link to a day that does not exist', async () => {
+        await renderApp({ path: '/day/2027-02-30' });
+
+        expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
+    });
+});
+
+describe('the diary on the Day page', () => {
+    it('saves by itself after a pause', async () => {
+        await renderApp({ path: DAY_PATH });
+
+        await enterText('Diary entry', 'Cold, bright morning.');
+
+        expect(await screen.findByText('Saved')).toBeOnTheScreen();
+    });
+
+    it('keeps the mood after a restart', async () => {
+        const { platform } = await renderApp({ path: DAY_PATH });
+        await pressControl('radio', 'Good');
+
+        await restartApp(platform, DAY_PATH);
+
+        expect(await screen.findByRole('radio', { name: 'Good' })).toBeChecked();
+    });
+
+    it('stays on its day after travel', async () => {
+        const { platform } = await renderApp({
+            path: '/day/2027-01-01',
+            currentDate: '2027-01-01',
+            timeZone: 'Pacific/Auckland'
+        });
+        await enterText('Diary entry', 'First sunrise');
+        platform.clock.setClock({ timeZone: 'Europe/London' });
+
+        await restartApp(platform, '/day/2027-01-01');
+
+        expect(await screen.findByDisplayValue('First sunrise')).toBeOnTheScreen();
+    });
+
+    it('refuses text over 200,000 characters', async () => {
+        await renderApp({ path: DAY_PATH });
+
+        await enterText('Diary entry', 'x'.repeat(200_001));
+
+        expect(await screen.findByText('Use at most 200,000 characters.')).toBeOnTheScreen();
+    });
+
+    it('saves on request after a failed save', async () => {
+        jest.spyOn(console, 'error').mockImplementation();
+        const { platform } = await renderApp({ path: DAY_PATH });
+        const executeScript = jest
+            .spyOn(platform.sqlConnection, 'executeScript')
+            .mockRejectedValue(new Error('SQLITE_FULL'));
+        await enterText('Diary entry', 'Cold, bright morning.');
+        await screen.findByText('Not saved yet');
+        executeScript.mockRestore();
+
+        await pressButton('Try again');
+
+        expect(await screen.findByText('Saved')).toBeOnTheScreen();
+    });
+});
