@@ -6,6 +6,7 @@ import { IconSquare } from './IconSquare';
 import { Row } from './Row';
 import { Text } from './Text';
 
+import { useTheme } from '@/hooks/ui/useTheme';
 import { spacing } from '@/constants/layout';
 import type { ThemeColorName } from '@/constants/theme';
 
@@ -17,6 +18,8 @@ export interface ListRowProps {
     iconColor?: string;
     tone?: ThemeColorName;
     value?: string;
+    /** Marks the row whose detail is shown in another pane. */
+    isSelected?: boolean;
     /** Controls or decoration at the end of the row. */
     children?: ReactNode;
     onPress?: () => void;
@@ -31,12 +34,17 @@ export function ListRow({
     iconColor,
     tone,
     value,
+    isSelected,
     children,
     onPress,
     hasChevron = onPress !== undefined
 }: ListRowProps) {
+    const { colors } = useTheme();
     return (
-        <Row onPress={onPress}>
+        <Row
+            onPress={onPress}
+            style={isSelected && { backgroundColor: colors.accentSoft }}
+        >
             {icon &&
                 (iconColor ? (
                     <IconSquare

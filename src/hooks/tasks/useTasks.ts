@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
-import { useState } from 'react';
 
 import type { DueItem } from './DueItem';
 
+import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { categoryTable } from '@/database/settings/categoryTable';
 import { listOverdueTasks, listTasksOfDay, listUpcomingTasks } from '@/database/tasks/taskRepository';
 import { taskTable } from '@/database/tasks/taskTable';
@@ -36,42 +36,37 @@ export function useTasksOfDay(day: Day, categoryId?: string): Task[] | undefined
     });
 }
 
-function usePagedTasks(kind: 'overdue' | 'upcoming', categoryId: string | undefined) {
-    const today = useToday();
-    const filter = { categoryId, hiddenCategoryNames: useSetting('hiddenCategoryNames') };
-    const pageSize = kind === 'overdue' ? OVERDUE_PAGE_SIZE : UPCOMING_PAGE_SIZE;
-    const listTasks = kind === 'overdue' ? listOverdueTasks : listUpcomingTasks;
-    const [limit, setLimit] = useState(pageSize);
-    const tasks = useDatabaseQuery({
-        queryKey: ['pagedTasks', kind, today, filter, limit],
-        tables,
-        query: (orm) => listTasks(orm, today, filter, limit + 1),
-        keepsPreviousResult: true
-    });
-    const hasMore = tasks !== undefined && tasks.length > limit;
-    return { tasks: tasks?.slice(0, limit), loadMore: hasMore ? () => setLimit(limit + pageSize) : undefined };
-}
-
 /** Returns the groups of the Tasks tab: Today, Overdue if it has items, then each upcoming day that has items. */
 export function useTaskGroups(categoryId: string | undefined) {
     const today = useToday();
     const todayTasks = useTasksOfDay(today, categoryId);
-    const overdue = usePagedTasks('overdue', categoryId);
-    const upcoming = usePagedTasks('upcoming', categoryId);
+    const filter = { categoryId, hiddenCategoryNames: useSetting('hiddenCategoryNames') };
+    const overdue = usePagedQuery({
+        queryKey: ['overdueTasks', today, filter],
+        tables,
+        pageSize: OVERDUE_PAGE_SIZE,
+        query: (orm, limit) => listOverdueTasks(orm, today, filter, limit)
+    });
+    const upcoming = usePagedQuery({
+        queryKey: ['upcomingTasks', today, filter],
+        tables,
+        pageSize: UPCOMING_PAGE_SIZE,
+        query: (orm, limit) => listUpcomingTasks(orm, today, filter, limit)
+    });
     const allDueItems = [...useAssignmentDueItems(), ...useReminderDueItems()];
     const dueItems = categoryId ? [] : allDueItems;
 
     const groups: TaskGroup[] = [];
-    if (todayTasks && overdue.tasks && upcoming.tasks) {
+    if (todayTasks && overdue.items && upcoming.items) {
         const dueItemsByDay = groupBy(dueItems, 'day');
         groups.push({ day: today, tasks: todayTasks, dueItems: dueItemsByDay[today] ?? [] });
 
         const overdueItems = dueItems.filter((item) => item.day < today);
-        if (overdue.tasks.length + overdueItems.length > 0) {
-            groups.push({ day: null, tasks: overdue.tasks, dueItems: overdueItems });
+        if (overdue.items.length + overdueItems.length > 0) {
+            groups.push({ day: null, tasks: overdue.items, dueItems: overdueItems });
         }
 
-        const tasksByDay = groupBy(upcoming.tasks, 'day');
+        const tasksByDay = groupBy(upcoming.items, 'day');
         const upcomingDays = Object.keys({ ...tasksByDay, ...dueItemsByDay }).filter((day) => day > today);
         for (const day of upcomingDays.sort()) {
             groups.push({ day, tasks: tasksByDay[day] ?? [], dueItems: dueItemsByDay[day] ?? [] });

@@ -9,7 +9,8 @@ export interface CalendarItemQuery {
     range: DayRange;
     /** The viewer's time zone. */
     timeZone: string;
-    hiddenCalendarIds: string[];
+    /** The caller removes these calendars' items; only a provider that merges calendars needs them. */
+    hiddenCalendarIds?: string[];
     categoriesById: Map<string | null, Category>;
 }
 

@@ -112,7 +112,7 @@ export async function findDisplayedEvent(
 
 export const externalEventProvider: CalendarItemProvider = {
     tables: externalTables,
-    async listItems(orm, { range, timeZone, categoriesById, hiddenCalendarIds }) {
+    async listItems(orm, { range, timeZone, categoriesById, hiddenCalendarIds = [] }) {
         // Hidden calendars go first, so that a hidden copy does not displace a visible one.
         const calendars = (await listExternalCalendars(orm)).filter(({ id }) => !hiddenCalendarIds.includes(id));
         if (calendars.length === 0) {

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { InertView } from './InertView';
 
+import { useRestoreFocus } from '@/hooks/ui/useRestoreFocus';
 import { ANIMATION_DURATION_MS } from '@/constants/layout';
 import { useDismissKey } from '@/hooks/ui/useDismissKey';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -26,6 +27,7 @@ export function Overlay({ onDismiss, children }: { onDismiss: () => void; childr
         return () =>
             overlayStore.setState(({ overlayIds }) => ({ overlayIds: overlayIds.filter((id) => id !== overlayId) }));
     }, [overlayId, overlayStore]);
+    useRestoreFocus();
     useDismissKey(!isCovered, onDismiss);
 
     return (
