@@ -2,25 +2,25 @@ import { and, between, desc, eq, getTableColumns, gte, inArray, lt, notInArray, 
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
+import type { DayRange } from '@/domain/dates/days';
+import { getCountdownDay } from '@/domain/school/exams';
+import type { Day } from '@/schemas/fields';
+import type { Exam, ExamItem, ExamWithPapers } from '@/schemas/school/exam';
+
 import type { Orm, Transaction } from '../Database';
 import { findRecord } from '../records/recordReads';
 import { deleteRecords, saveRecords, updateRecord } from '../records/recordWrites';
 
 import { examPaperTable, examTable } from './schoolTables';
 
-import type { DayRange } from '@/domain/dates/days';
-import { getCountdownDay } from '@/domain/school/exams';
-import type { Day } from '@/schemas/fields';
-import type { Exam, ExamItem, ExamWithPapers } from '@/schemas/school/exam';
-
 const { searchText: examSearchText, ...examColumns } = getTableColumns(examTable);
 const { searchText: paperSearchText, ...paperColumns } = getTableColumns(examPaperTable);
 
-function selectExamIdsByPaper(orm: Orm, paperCondition: SQL | undefined) {
+export function selectExamIdsByPaper(orm: Orm, paperCondition: SQL | undefined) {
     return orm.select({ examId: examPaperTable.examId }).from(examPaperTable).where(paperCondition);
 }
 
-async function attachPapers(orm: Orm, exams: Exam[]): Promise<ExamWithPapers[]> {
+export async function attachPapers(orm: Orm, exams: Exam[]): Promise<ExamWithPapers[]> {
     if (exams.length === 0) {
         return [];
     }

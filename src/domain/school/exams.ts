@@ -1,12 +1,16 @@
 import uniq from 'lodash/uniq';
 
-import type { LocalDateTime } from '../dates/timeZones';
-
 import type { Day } from '@/schemas/fields';
-import type { ExamPaper, ExamWithPapers } from '@/schemas/school/exam';
+import type { Exam, ExamPaper, ExamWithPapers } from '@/schemas/school/exam';
+
+import type { LocalDateTime } from '../dates/timeZones';
 
 export function getPaperStart({ start }: ExamPaper): LocalDateTime {
     return { day: start.slice(0, 10), time: start.slice(11, 16) };
+}
+
+export function countPackedItems({ items }: Exam): { packedCount: number; itemCount: number } {
+    return { packedCount: items.filter(({ packed }) => packed).length, itemCount: items.length };
 }
 
 /** Returns the exam's date and the days of its papers, ascending and without duplicates. */

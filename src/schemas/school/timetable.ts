@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { daySchema, idSchema, nameSchema, shortTextSchema, timeSchema, weekdaySchema } from '../fields';
-
 import { DAYS_PER_WEEK } from '@/constants/time';
+import { countDaysBetween } from '@/domain/dates/days';
 import { i18n } from '@/lib/i18n';
 
-export const MAX_PERIODS_PER_DAY = 12;
+import { daySchema, idSchema, nameSchema, shortTextSchema, timeSchema, weekdaySchema } from '../fields';
 
-const endsBeforeStart = (field: string) => ({ path: [field], error: () => i18n.t('validation.endBeforeStart') });
+export const MAX_PERIODS_PER_DAY = 12;
+const MAX_TERM_DAY_COUNT = 731;
+
+const createOrderError = (field: string) => ({ path: [field], error: () => i18n.t('validation.endBeforeStart') });
 
 export const timeSpanSchema = z
     .object({ startTime: timeSchema, endTime: timeSchema })
@@ -21,7 +23,7 @@ export type TimeSpan = z.infer<typeof timeSpanSchema>;
 /** Days in the term without classes. Both ends are inclusive. */
 const termBreakSchema = z
     .object({ name: shortTextSchema.trim(), firstDay: daySchema, lastDay: daySchema })
-    .refine(({ firstDay, lastDay }) => firstDay <= lastDay, endsBeforeStart('lastDay'));
+    .refine(({ firstDay, lastDay }) => firstDay <= lastDay, createOrderError('lastDay'));
 
 export type TermBreak = z.infer<typeof termBreakSchema>;
 
@@ -42,7 +44,11 @@ export const timetableSchema = z
         breaks: z.array(termBreakSchema),
         hasAlternatingWeeks: z.boolean()
     })
-    .refine(({ termStart, termEnd }) => termStart <= termEnd, endsBeforeStart('termEnd'))
+    .refine(({ termStart, termEnd }) => termStart <= termEnd, createOrderError('termEnd'))
+    .refine(({ termStart, termEnd }) => countDaysBetween(termStart, termEnd) < MAX_TERM_DAY_COUNT, {
+        path: ['termEnd'],
+        error: () => i18n.t('school.validation.termTooLong', { limit: MAX_TERM_DAY_COUNT })
+    })
     .refine(({ slotTimes, periodsPerDay }) => slotTimes.length === periodsPerDay, {
         path: ['slotTimes'],
         error: 'slotTimes must have periodsPerDay items'

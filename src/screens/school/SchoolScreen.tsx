@@ -1,17 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import type { StaticScreenProps } from '@react-navigation/native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { TabScreen } from '@/components/ui/TabScreen';
+import type { SchoolParams } from '@/components/school/SchoolFrame';
+import { ExamsSegment } from '@/components/school/exams/ExamsSegment';
+import { TimetableSegment } from '@/components/school/timetable/TimetableSegment';
+import { useSelectedTimetable } from '@/hooks/school/useSelectedTimetable';
 
-export function SchoolScreen() {
-    const { t } = useTranslation();
-    return (
-        <TabScreen title={t('school.title')}>
-            <EmptyState
-                icon="book-open"
-                title={t('school.empty.title')}
-                message={t('school.empty.message')}
-            />
-        </TabScreen>
-    );
+export function SchoolScreen({ route: { params } }: StaticScreenProps<SchoolParams | undefined>) {
+    // The selection lives here so that it survives a visit to the exams.
+    const selection = useSelectedTimetable();
+    return params?.segment === 'exams' ? <ExamsSegment /> : <TimetableSegment selection={selection} />;
 }

@@ -1,15 +1,20 @@
-import { buildAnniversary } from '../../support/logBuilders';
-import { openTestDatabase } from '../../support/openTestDatabase';
-
 import { describeAnniversary, getNearestOccurrence, groupAnniversaries } from '@/domain/log/anniversaries';
 import type { Day } from '@/schemas/fields';
 import type { Anniversary } from '@/schemas/log/anniversary';
 import { anniversaryProvider } from '@/services/log/anniversaryProvider';
 
+import { buildAnniversary } from '../../support/logBuilders';
+import { openTestDatabase } from '../../support/openTestDatabase';
+
 async function listCalendarDays(anniversary: Anniversary, firstDay: Day, lastDay: Day): Promise<Day[]> {
     const database = await openTestDatabase({ anniversary: [anniversary] });
     const items = await database.runQuery((orm) =>
-        anniversaryProvider.listItems(orm, { range: { firstDay, lastDay }, timeZone: 'UTC', categoriesById: new Map() })
+        anniversaryProvider.listItems(orm, {
+            range: { firstDay, lastDay },
+            timeZone: 'UTC',
+            categoriesById: new Map(),
+            hiddenCalendarIds: []
+        })
     );
     return items.map((item) => item.firstDay);
 }

@@ -1,12 +1,10 @@
-import { useId } from 'react';
+import { logEntryTable } from '@/database/log/logEntryTable';
+import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+import { loadLogFormTarget, type LogFormRequest } from '@/services/log/logQueries';
 
 import { AddPhotosSheet } from '../photos/AddPhotosSheet';
 
 import { LogEntryForm } from './LogEntryForm';
-
-import { logEntryTable } from '@/database/log/logEntryTable';
-import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
-import { loadLogFormTarget, type LogFormRequest } from '@/services/log/logQueries';
 
 interface LogEntrySheetProps {
     request: LogFormRequest;
@@ -15,10 +13,8 @@ interface LogEntrySheetProps {
 
 /** The one sheet in which every screen adds and edits log entries. */
 export function LogEntrySheet({ request, onClose }: LogEntrySheetProps) {
-    // The form reads its initial values once, so it must not start from the cached result of an earlier sheet.
-    const sheetId = useId();
     const target = useDatabaseQuery({
-        queryKey: ['logFormTarget', sheetId, request],
+        queryKey: ['logFormTarget', request],
         tables: [logEntryTable],
         query: (orm) => loadLogFormTarget(orm, request)
     });
