@@ -1,7 +1,20 @@
 import type { PlatformServices } from '@/platform/PlatformServices';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
+import { getApiPort } from '../api/apiAddress';
 import type { Scenario } from '../scenarios/scenarios';
 
-export function createSyncStandIns(platform: PlatformServices, scenarios: Scenario[]): Partial<PlatformServices> {
-    return {};
+/** On a phone, `localhost` is the phone, so the API's host is taken from the address that served the bundle. */
+function deriveApiBaseUrl(): string | undefined {
+    const appHost = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
+    if (!appHost) {
+        return undefined;
+    }
+    const { hostname, port } = new URL(`http://${appHost}`);
+    return `http://${hostname}:${getApiPort(Number(port))}`;
+}
+
+export function createSyncStandIns({ config }: PlatformServices, _scenarios?: Scenario[]): Partial<PlatformServices> {
+    return { config: { ...config, apiBaseUrl: config.apiBaseUrl ?? deriveApiBaseUrl() } };
 }

@@ -1,0 +1,20 @@
+import { createTransport } from 'nodemailer';
+
+import type { Mailer } from './Mailer';
+
+/** Below the app's request timeout, so that the user learns that the mail is at fault. */
+const SMTP_TIMEOUT_MS = 10_000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+    const transport = createTransport({
+        url: smtpUrl,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS
+    });
+    return {
+        async sendMail(mail) {
+            await transport.sendMail({ ...mail, from });
+        }
+    };
+}
