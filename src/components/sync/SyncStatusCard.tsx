@@ -1,3 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SyncStatusRows } from './SyncStatusRows';
+
+import { RowCard } from '@/components/ui/Card';
+import { useSession } from '@/hooks/sync/useSession';
+
 export function SyncStatusCard() {
-    return null;
+    const navigation = useNavigation();
+    const { status } = useSession();
+    const openDetails = () => navigation.navigate(status === 'active' ? 'Account' : 'SignIn');
+    return (
+        <RowCard>
+            <SyncStatusRows onPress={status === 'unavailable' ? undefined : openDetails} />
+        </RowCard>
+    );
 }

@@ -1,23 +1,21 @@
+import { MAX_WRITE_IDS } from '@protocol/sync';
 import isEqual from 'lodash/isEqual';
 
 import type { Transaction } from '../Database';
 
 import { findRecords, findSyncStates } from './recordReads';
 import { type StoredRecord, storeRecords } from './storeRecords';
-import type { SyncState } from './syncStateTable';
+import { buildInitialSyncState, type SyncState } from './syncStateTable';
 import { type RecordOf, type RecordType, syncedTables } from './syncedTables';
 
-const MAX_WRITE_IDS = 100;
+import { pickUnknownFields } from '@/domain/sync/pickUnknownFields';
 
-function buildInitialSyncState(type: RecordType, id: string): SyncState {
-    return { type, id, baseVersion: 0, baseData: null, updatedAt: 0, deleted: false, writeIds: [], dirty: true };
-}
-
-function appendLocalWrite(transaction: Transaction, syncState: SyncState, deleted: boolean): SyncState {
+export function appendLocalWrite(transaction: Transaction, syncState: SyncState, deleted: boolean): SyncState {
     return {
         ...syncState,
         deleted,
         dirty: true,
+        rejection: null,
         // An edit outranks the write that it replaces, even when this device's clock is behind.
         updatedAt: Math.max(transaction.currentTime, syncState.updatedAt + 1),
         writeIds: [...syncState.writeIds, transaction.generateId()].slice(-MAX_WRITE_IDS)
@@ -40,7 +38,9 @@ async function writeRecords<Type extends RecordType>(
         const after = candidate && syncedTables[type].schema.parse(candidate);
         if (!isEqual(before, after)) {
             const syncState = syncStates.get(id) ?? buildInitialSyncState(type, id);
-            storedRecords.push({ record: after, syncState: appendLocalWrite(transaction, syncState, after === null) });
+            const unknownData = pickUnknownFields(syncState.unknownData, after);
+            const newSyncState = appendLocalWrite(transaction, { ...syncState, unknownData }, after === null);
+            storedRecords.push({ record: after, syncState: newSyncState });
             transaction.recordChanges.push({ type, id, before, after });
         }
     }

@@ -31,5 +31,9 @@ export async function storeRecords<Type extends RecordType>(
     }
 
     const syncStates = storedRecords.map(({ syncState }) => syncState);
-    await upsertRows(transaction, syncStateTable, [syncStateTable.type, syncStateTable.id], syncStates);
+    await storeSyncStates(transaction, syncStates);
+}
+
+export function storeSyncStates(transaction: Transaction, syncStates: SyncState[]): Promise<void> {
+    return upsertRows(transaction, syncStateTable, [syncStateTable.type, syncStateTable.id], syncStates);
 }

@@ -1,15 +1,101 @@
+import { isMediaKey } from '@protocol/media';
+import debounce from 'lodash/debounce';
+import throttle from 'lodash/throttle';
+
+import { createSyncEngine, type SyncEngine } from './SyncEngine';
+import { type AccountService, createAccountService } from './account/AccountService';
+import { loadSession, type Session } from './account/Session';
 import { type JobQueue, loadJobQueue } from './jobs/JobQueue';
 import { createMediaLibrary, type MediaLibrary } from './media/MediaLibrary';
+import { type MediaContext, removeUnreferencedFiles } from './media/mediaTransfers';
 
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { applyUnknownData } from '@/database/sync/applyUnknownData';
+import { logError } from '@/lib/logError';
 import type { AreaServices, CoreServices } from '@/services/CoreServices';
 
+const WRITE_DELAY_MS = 1.5 * SECOND_MS;
+const MAX_WRITE_DELAY_MS = 20 * SECOND_MS;
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
+
 export interface SyncServices extends AreaServices {
+    account: AccountService;
+    engine: SyncEngine;
     jobQueue: JobQueue;
     media: MediaLibrary;
+    session: Session;
 }
 
-export async function createSyncServices({ platform }: CoreServices): Promise<SyncServices> {
-    const jobQueue = await loadJobQueue(platform);
-    const media = createMediaLibrary(platform, () => undefined);
-    return { jobQueue, media, startBackgroundWork: jobQueue.startQueue };
+/** Syncs after a write, on entering and leaving the foreground, on reconnect, on sign-in and periodically. */
+function startSyncTriggers({ database, platform }: CoreServices, session: Session, engine: SyncEngine): () => void {
+    const scheduleDelayedCycle = debounce(engine.scheduleCycle, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
+    const pollTimer = setInterval(engine.scheduleCycle, POLL_INTERVAL_MS);
+    const stopFunctions = [
+        () => clearInterval(pollTimer),
+        () => scheduleDelayedCycle.cancel(),
+        platform.lifecycle.subscribeToForeground(engine.scheduleCycle),
+        platform.network.subscribeToReconnect(engine.scheduleCycle),
+        database.subscribeToChanges(({ recordChanges }) => {
+            if (recordChanges.length > 0) {
+                scheduleDelayedCycle();
+            }
+        }),
+        session.store.subscribe(({ status }) => {
+            if (status === 'active') {
+                engine.syncNow().catch((error) => logError('Starting a sync', error));
+            }
+        })
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+}
+
+/** Removes unreferenced files when the app leaves the foreground, where the scan delays nothing. */
+function startMediaCleanup({ platform }: CoreServices, context: MediaContext): () => void {
+    const removeFiles = throttle(
+        () => void removeUnreferencedFiles(context).catch((error) => logError('Removing unreferenced files', error)),
+        CLEANUP_INTERVAL_MS,
+        { trailing: false }
+    );
+    const stopFunctions = [
+        () => removeFiles.cancel(),
+        context.database.subscribeToChanges(({ recordChanges }) => context.media.trackChanges(recordChanges)),
+        platform.lifecycle.subscribeToForeground((isForeground) => {
+            if (!isForeground) {
+                removeFiles();
+            }
+        })
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+}
+
+export async function createSyncServices(core: CoreServices): Promise<SyncServices> {
+    const { database, platform } = core;
+    const [jobQueue, session] = await Promise.all([
+        loadJobQueue(platform),
+        loadSession(platform),
+        database.runTransaction(applyUnknownData)
+    ]);
+    const media = createMediaLibrary(platform, (missingKey) => {
+        if (isMediaKey(missingKey)) {
+            jobQueue.prioritizeJob('downloadMedia', missingKey);
+        }
+    });
+    const mediaContext = { database, fileStore: platform.fileStore, media };
+    const engine = createSyncEngine(mediaContext, session, jobQueue);
+    return {
+        account: createAccountService(core, session, engine),
+        engine,
+        jobQueue,
+        media,
+        session,
+        startBackgroundWork() {
+            const stopFunctions = [
+                startSyncTriggers(core, session, engine),
+                startMediaCleanup(core, mediaContext),
+                jobQueue.startQueue()
+            ];
+            return () => stopFunctions.forEach((stop) => stop());
+        }
+    };
 }

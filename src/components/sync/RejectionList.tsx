@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { palette } from '@/constants/palette';
+import { listRejections, syncBacklogTables } from '@/database/sync/syncBacklogRepository';
+import { formatLongDay } from '@/domain/dates/dateLabels';
+import type { RecordData } from '@/domain/sync/RecordVersion';
+import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+import { useToday } from '@/hooks/useClock';
+import { type Day, daySchema, titleSchema } from '@/schemas/fields';
+
+/** A full account can refuse thousands of items, all for one reason; the status row gives the total. */
+const MAX_LISTED_COUNT = 10;
+
+function findRecordLabel(data: RecordData | null, today: Day): string | undefined {
+    const day = daySchema.safeParse(data?.day).data;
+    return titleSchema.safeParse(data?.title ?? data?.name ?? data?.subject).data ?? (day && formatLongDay(day, today));
+}
+
+export function RejectionList() {
+    const { t } = useTranslation(undefined, { keyPrefix: 'sync.rejections' });
+    const today = useToday();
+    const { records = [], files = [] } =
+        useDatabaseQuery({
+            queryKey: ['syncRejections'],
+            tables: syncBacklogTables,
+            query: (orm) => listRejections(orm, MAX_LISTED_COUNT)
+        }) ?? {};
+    const rows = [
+        ...records.map(({ id, data, rejection }) => ({ key: id, rejection, title: findRecordLabel(data, today) })),
+        ...files.map((file) => ({ ...file, title: t(file.key.endsWith('.jpg') ? 'photo' : 'handwriting') }))
+    ];
+    if (rows.length === 0) {
+        return null;
+    }
+    return (
+        <>
+            <SectionTitle title={t('title')} />
+            <RowCard>
+                {rows.map(({ key, title, rejection }) => (
+                    <ListRow
+                        key={key}
+                        icon="alert-circle"
+                        iconColor={palette.red}
+                        title={title ?? t('item')}
+                        subtitle={t(rejection === 'too_large' || rejection === 'storage_full' ? rejection : 'other')}
+                    />
+                ))}
+            </RowCard>
+        </>
+    );
+}

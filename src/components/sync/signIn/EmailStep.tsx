@@ -1,0 +1,40 @@
+import { emailSchema } from '@protocol/account';
+import { useTranslation } from 'react-i18next';
+
+import { SingleFieldForm } from '../SingleFieldForm';
+
+import { StepHeading } from './StepHeading';
+
+import { Notice } from '@/components/ui/Notice';
+
+export function EmailStep({ email, onSubmit }: { email: string; onSubmit: (email: string) => Promise<void> }) {
+    const { t } = useTranslation();
+    return (
+        <>
+            <StepHeading
+                icon="cloud"
+                title={t('sync.signIn.email.title')}
+                message={t('sync.signIn.email.message')}
+            />
+            <SingleFieldForm
+                field={{
+                    label: t('sync.signIn.email.label'),
+                    icon: 'mail',
+                    inputMode: 'email',
+                    autoComplete: 'email',
+                    autoCapitalize: 'none',
+                    returnKeyType: 'send'
+                }}
+                initialValue={email}
+                schema={emailSchema}
+                invalidMessage={t('sync.signIn.email.invalid')}
+                submitLabel={t('sync.signIn.email.submit')}
+                onSubmit={onSubmit}
+            />
+            <Notice
+                icon="smartphone"
+                text={t('sync.signIn.email.hint')}
+            />
+        </>
+    );
+}

@@ -1,0 +1,50 @@
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+
+import type { Orm, Transaction } from '../Database';
+import { findLocalVersions, type LocalVersion } from '../records/localVersions';
+import { syncStateTable } from '../records/syncStateTable';
+
+import { type MediaTransfer, mediaTransferTable } from './mediaTransferRepository';
+
+import type { SyncBacklog } from '@/domain/sync/getSyncStatus';
+
+export const syncBacklogTables = [syncStateTable, mediaTransferTable];
+
+function countRejectedRecords(orm: Orm): Promise<number> {
+    return orm.$count(syncStateTable, isNotNull(syncStateTable.rejection));
+}
+
+/** Every rejected record is dirty. Subtracting lets both counts read an index alone. */
+export async function countWaitingRecords(orm: Orm): Promise<number> {
+    return (await orm.$count(syncStateTable, eq(syncStateTable.dirty, true))) - (await countRejectedRecords(orm));
+}
+
+export async function countSyncBacklog(orm: Orm): Promise<SyncBacklog> {
+    const { direction, rejection } = mediaTransferTable;
+    const uploadCount = await orm.$count(mediaTransferTable, and(eq(direction, 'upload'), isNull(rejection)));
+    return {
+        waitingCount: (await countWaitingRecords(orm)) + uploadCount,
+        downloadCount: await orm.$count(mediaTransferTable, eq(direction, 'download')),
+        rejectedCount: (await countRejectedRecords(orm)) + (await orm.$count(mediaTransferTable, isNotNull(rejection)))
+    };
+}
+
+export async function listRejections(
+    orm: Orm,
+    limit: number
+): Promise<{ records: LocalVersion[]; files: MediaTransfer[] }> {
+    const { type, id, rejection } = syncStateTable;
+    const keys = await orm.select({ type, id }).from(syncStateTable).where(isNotNull(rejection)).limit(limit);
+    return {
+        records: [...(await findLocalVersions(orm, keys)).values()],
+        files: await orm.select().from(mediaTransferTable).where(isNotNull(mediaTransferTable.rejection)).limit(limit)
+    };
+}
+
+/** Makes every rejected record and file wait for another attempt. */
+export async function clearRejections(transaction: Transaction): Promise<void> {
+    for (const table of syncBacklogTables) {
+        await transaction.orm.update(table).set({ rejection: null }).where(isNotNull(table.rejection));
+        transaction.changedTables.add(table);
+    }
+}
