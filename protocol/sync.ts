@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { epochSchema, opaqueDataSchema, uuidSchema } from './fields';
+import { uploadQuerySchema } from './media';
 
 export const MAX_RECORDS_PER_BATCH = 500;
 export const MAX_WRITE_IDS = 100;
@@ -59,7 +60,7 @@ export const pushReplySchema = z.object({
 
 export type PushReply = z.infer<typeof pushReplySchema>;
 
-export const pullQuerySchema = z.object({
+export const pullQuerySchema = uploadQuerySchema.extend({
     cursor: z.coerce.number().pipe(versionSchema).default(0),
     checkpoint: uuidSchema.optional()
 });

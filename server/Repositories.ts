@@ -79,7 +79,6 @@ export interface RecordRepository {
 
 export interface MediaRepository {
     hasFile: (userId: string, key: string) => Promise<boolean>;
-    /** Also adds `byteCount` to the account's `storedBytes`. */
     insertFile: (userId: string, key: string, byteCount: number) => Promise<void>;
 }
 

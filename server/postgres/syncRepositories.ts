@@ -58,8 +58,8 @@ export function createMediaRepository({ queryRow, executeStatement }: SqlRunner)
             (await queryRow('SELECT 1 FROM media_files WHERE user_id = $1 AND key = $2', [userId, key])) !== null,
         insertFile: (userId, key, byteCount) =>
             executeStatement(
-                `WITH inserted_file AS (INSERT INTO media_files (user_id, key, byte_count) VALUES ($1, $2, $3))
-                 UPDATE accounts SET stored_bytes = stored_bytes + $3 WHERE user_id = $1`,
+                `INSERT INTO media_files (user_id, key, byte_count)
+                 VALUES ($1, $2, $3)`,
                 [userId, key, byteCount]
             )
     };

@@ -39,7 +39,7 @@ function buildServerRecord({ dataJson, byteCount, ...fields }: StoredRecord): Se
 }
 
 /** A client holds an unknown checkpoint after the database is restored from an earlier backup. */
-async function assertKnownCheckpoint({ records }: RepositorySet, account: StoredAccount, checkpoint?: string | null) {
+export async function assertKnownCheckpoint({ records }: RepositorySet, account: StoredAccount, checkpoint?: string | null): Promise<void> {
     if (checkpoint && checkpoint !== account.checkpoint && !(await records.hasCheckpoint(account.userId, checkpoint))) {
         throw new RequestError('unknown_checkpoint', `checkpoint ${checkpoint} is not in this account's history`);
     }
@@ -110,9 +110,10 @@ export async function pushRecords(
 export async function pullRecords(
     { repositories }: ServerContext,
     account: StoredAccount,
-    { cursor, checkpoint }: PullQuery
+    { cursor, checkpoint, uploadCheckpoint }: PullQuery
 ): Promise<PullReply> {
     await assertKnownCheckpoint(repositories, account, checkpoint);
+    await assertKnownCheckpoint(repositories, account, uploadCheckpoint);
     const { userId, syncVersion } = account;
     const records = cursor < syncVersion ? await repositories.records.listRecordPage(userId, cursor, syncVersion) : [];
     return {

@@ -34,10 +34,6 @@ export function createRecordRepository(state: MemoryState): RecordRepository {
 export function createMediaRepository(state: MemoryState): MediaRepository {
     return {
         hasFile: async (userId, key) => state.accounts.get(userId)?.mediaKeys.has(key) ?? false,
-        async insertFile(userId, key, byteCount) {
-            const entry = getMemoryAccount(state, userId);
-            entry.mediaKeys.add(key);
-            entry.account = { ...entry.account, storedBytes: entry.account.storedBytes + byteCount };
-        }
+        insertFile: async (userId, key) => void getMemoryAccount(state, userId).mediaKeys.add(key)
     };
 }

@@ -8,6 +8,7 @@ CREATE TABLE sync_position (
     user_id TEXT PRIMARY KEY NOT NULL,
     cursor INTEGER NOT NULL,
     checkpoint TEXT,
+    upload_checkpoint TEXT,
     last_sync_time INTEGER
 );
 

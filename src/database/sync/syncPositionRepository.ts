@@ -10,6 +10,8 @@ export const syncPositionTable = sqliteTable('sync_position', {
     /** Every server version up to this one has been applied. */
     cursor: integer('cursor').notNull(),
     checkpoint: text('checkpoint'),
+    /** Uploads run beside cycles, so their replies cannot be ordered against `checkpoint`. */
+    uploadCheckpoint: text('upload_checkpoint'),
     lastSyncTime: integer('last_sync_time')
 });
 

@@ -1,4 +1,4 @@
-import { MEDIA_CONTENT_TYPE } from '@protocol/media';
+import { MEDIA_CONTENT_TYPE, uploadReplySchema } from '@protocol/media';
 import {
     type PullQuery,
     type PullReply,
@@ -24,13 +24,15 @@ export async function fetchRecordPage(api: ApiClient, query: PullQuery): Promise
     return pullReplySchema.parse((await api.get('/sync/pull', { params: query, timeout: BATCH_TIMEOUT_MS })).data);
 }
 
-export async function putMediaFile(api: ApiClient, key: string, bytes: Uint8Array): Promise<void> {
+/** Takes the checkpoint of the previous upload, and returns that of this one. */
+export async function putMediaFile(api: ApiClient, key: string, bytes: Uint8Array, uploadCheckpoint?: string): Promise<string> {
     // axios sends the whole buffer behind a view, so the bytes are copied to one of their own.
-    await api.put(`/media/${key}`, new Uint8Array(bytes).buffer, {
-        ...acceptStatuses(204),
+    const response = await api.put(`/media/${key}`, new Uint8Array(bytes).buffer, {
+        params: { uploadCheckpoint },
         headers: { 'Content-Type': MEDIA_CONTENT_TYPE },
         timeout: MEDIA_TIMEOUT_MS
     });
+    return uploadReplySchema.parse(response.data).uploadCheckpoint;
 }
 
 /** Returns null when the server does not have the file. */

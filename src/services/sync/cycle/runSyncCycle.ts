@@ -12,9 +12,11 @@ async function pullRecords({ database, api, onProgress }: CycleContext): Promise
     const position = await database.runQuery(findSyncPosition);
     const startCursor = position?.cursor ?? 0;
     let query = { cursor: startCursor, checkpoint: position?.checkpoint ?? undefined };
+    const uploadCheckpoint = position?.uploadCheckpoint ?? undefined;
     let hasMorePages = true;
     while (hasMorePages) {
-        const { records, cursor, checkpoint, latestVersion } = await fetchRecordPage(api, query);
+        const page = await fetchRecordPage(api, { ...query, uploadCheckpoint });
+        const { records, cursor, checkpoint, latestVersion } = page;
         await database.runTransaction(async (transaction) => {
             await updateSyncPosition(transaction, { cursor, checkpoint });
             await applyServerRecords(transaction, records);

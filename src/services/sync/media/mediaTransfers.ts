@@ -10,6 +10,7 @@ import {
     type MediaTransfer,
     saveMediaTransfers
 } from '@/database/sync/mediaTransferRepository';
+import { findSyncPosition, updateSyncPosition } from '@/database/sync/syncPositionRepository';
 import { type ApiClient, hasErrorCode } from '@/lib/apiClient';
 import type { FileStore } from '@/platform/files/FileStore';
 
@@ -28,14 +29,18 @@ export async function uploadMedia({ database, fileStore }: MediaContext, api: Ap
         return saveTransfer({ key, direction: 'download', rejection: null });
     }
     try {
-        await putMediaFile(api, key, bytes);
+        const position = await database.runQuery(findSyncPosition);
+        const uploadCheckpoint = await putMediaFile(api, key, bytes, position?.uploadCheckpoint ?? undefined);
+        await database.runTransaction(async (transaction) => {
+            await updateSyncPosition(transaction, { uploadCheckpoint });
+            await completeMediaTransfer(transaction, key, 'upload');
+        });
     } catch (error) {
         if (hasErrorCode(error, 'too_large', 'storage_full', 'invalid_request')) {
             return saveTransfer({ key, direction: 'upload', rejection: error.code });
         }
         throw error;
     }
-    await database.runTransaction((transaction) => completeMediaTransfer(transaction, key, 'upload'));
 }
 
 /** Returns false when a record needs the file and the device that made it has not uploaded it yet. */
