@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import range from 'lodash/range';
 import times from 'lodash/times';
@@ -47,10 +48,11 @@ describe.each(backends)('push and pull on %s', (backend) => {
         const pushes = Promise.all(times(30, () => owner.pushRecords(times(5, () => buildPushedRecord()))));
 
         const pulledVersions: number[] = [];
-        for (let cursor = 0; cursor < 150; ) {
+        for (let cursor = 0; cursor < 150;) {
             const page = await owner.pullRecords(cursor);
             pulledVersions.push(...page.records.map((record) => record.version));
             cursor = page.cursor;
+            await setImmediate();
         }
         await pushes;
 
@@ -117,7 +119,9 @@ describe.each(backends)('push and pull on %s', (backend) => {
         const owner = await (await buildApi({ storageLimitBytes: 400 })).signIn();
         await owner.pushRecords([buildPushedRecord()]);
 
-        expect((await owner.pushRecords([buildPushedRecord()])).rejectedRecords).toMatchObject([{ code: 'storage_full' }]);
+        expect((await owner.pushRecords([buildPushedRecord()])).rejectedRecords).toMatchObject([
+            { code: 'storage_full' }
+        ]);
     });
 
     it('accepts a deletion from an account that is over its storage limit', async () => {

@@ -13,7 +13,7 @@ interface AvatarProps {
 }
 
 /** A person's initial on their colour. It is decorative: the name stands beside it. */
-export function Avatar({ userId, name, size = 36 }: AvatarProps) {
+export function Avatar({ userId, name, size = 32 }: AvatarProps) {
     const tint = getTint(useTheme(), getPersonColor(userId));
     const [initial = '?'] = name;
     return (

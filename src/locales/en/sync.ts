@@ -113,6 +113,7 @@ export const sync = {
         expired_code: 'That code has expired. Send a new one.',
         rate_limited: 'Too many attempts. Wait a while, then try again.',
         mail_unavailable: 'The email could not be sent. Check the address and try again.',
+        not_found: 'That is no longer available.',
         unauthorized: 'Sign in again first.',
         unknown_invite_code: 'Nobody has that code. Check it and try again.',
         own_invite_code: 'That is your own code. Enter the other person’s.'

@@ -56,8 +56,8 @@ export function createSyncEngine(context: MediaContext, session: Session, jobQue
             throw error;
         }
         activityStore.setState({ phase: 'idle' });
-        await jobQueue.enqueuePendingJobs('uploadMedia');
-        await jobQueue.enqueuePendingJobs('downloadMedia');
+        jobQueue.enqueuePendingJobs('uploadMedia');
+        jobQueue.enqueuePendingJobs('downloadMedia');
         cycleListeners.forEach((listener) => listener());
     }
 

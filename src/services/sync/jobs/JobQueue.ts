@@ -20,7 +20,7 @@ export interface JobQueue {
     /** Adds a job for each id that is not waiting already. An id that is running now runs once more. */
     enqueueJobs: (type: string, ids: string[]) => void;
     /** Adds the jobs that the handler of `type` lists as pending. */
-    enqueuePendingJobs: (type: string) => Promise<void>;
+    enqueuePendingJobs: (type: string) => void;
     /** Makes `id` the next job of its type, without backoff. */
     prioritizeJob: (type: string, id: string) => void;
     /** Ends every backoff. The queue calls this itself on reconnect and on entering the foreground. */
@@ -36,6 +36,7 @@ type QueuePlatform = Pick<PlatformServices, 'clock' | 'keyValueStore' | 'lifecyc
 export async function loadJobQueue({ clock, keyValueStore, lifecycle, network }: QueuePlatform): Promise<JobQueue> {
     const store = await loadPersistedStore(keyValueStore, { key: 'jobs', schema: storedQueueSchema, defaults: {} });
     const workers = new Map<string, JobWorker>();
+    const openListings = new Set<Promise<void>>();
     let isStarted = false;
 
     const storeJobs = throttle(() => {
@@ -53,9 +54,14 @@ export async function loadJobQueue({ clock, keyValueStore, lifecycle, network }:
         return worker;
     }
 
-    async function enqueuePendingJobs(type: string) {
+    function enqueuePendingJobs(type: string) {
         const worker = getWorker(type);
-        worker.enqueueJobs(await worker.handler.listPendingIds());
+        const listing = worker.handler
+            .listPendingIds()
+            .then(worker.enqueueJobs)
+            .catch((error) => logError(`Listing pending ${type} jobs`, error))
+            .finally(() => openListings.delete(listing));
+        openListings.add(listing);
     }
 
     const retryJobs = () => workers.forEach((worker) => worker.retryJobs());
@@ -76,15 +82,14 @@ export async function loadJobQueue({ clock, keyValueStore, lifecycle, network }:
         enqueueJobs: (type, ids) => getWorker(type).enqueueJobs(ids),
         prioritizeJob: (type, id) => getWorker(type).prioritizeJob(id),
         async waitUntilIdle() {
-            while ([...workers.values()].some((worker) => worker.isRunning())) {
-                await Promise.all([...workers.values()].map((worker) => worker.waitForCurrentJob()));
+            const allWorkers = [...workers.values()];
+            while (openListings.size > 0 || allWorkers.some((worker) => worker.isRunning())) {
+                await Promise.all([...openListings, ...allWorkers.map((worker) => worker.waitForCurrentJob())]);
             }
         },
         startQueue() {
             setStarted(true);
-            for (const type of workers.keys()) {
-                enqueuePendingJobs(type).catch((error) => logError(`Listing pending ${type} jobs`, error));
-            }
+            [...workers.keys()].forEach(enqueuePendingJobs);
             const unsubscribeFromNetwork = network.subscribeToReconnect(retryJobs);
             const unsubscribeFromLifecycle = lifecycle.subscribeToForeground((isForeground) => {
                 if (isForeground) {

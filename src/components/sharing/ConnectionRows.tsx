@@ -1,0 +1,80 @@
+import type { Connection } from '@protocol/sharing';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PersonLabel } from './PersonLabel';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { spacing } from '@/constants/layout';
+import { useServerAction } from '@/hooks/sync/useServerAction';
+import { useRequestConfirmation } from '@/hooks/ui/useRequestConfirmation';
+import { useAppServices } from '@/hooks/useAppServices';
+
+export function RequestRow({ connection }: { connection: Connection }) {
+    const { t } = useTranslation(undefined, { keyPrefix: 'sharing.requests' });
+    const { sharing } = useAppServices();
+    const acceptance = useServerAction(sharing.acceptInvitation, { showsErrorToast: true });
+    const removal = useServerAction(sharing.removeConnection, { showsErrorToast: true });
+    const { displayName: name, inviteDirection } = connection;
+    const isBusy = acceptance.isPending || removal.isPending;
+    return (
+        <Row style={styles.row}>
+            <PersonLabel
+                connection={connection}
+                subtitle={t(inviteDirection)}
+            />
+            <View style={styles.buttons}>
+                <IconButton
+                    icon="x"
+                    label={t(inviteDirection === 'sent' ? 'cancel' : 'decline', { name })}
+                    isDisabled={isBusy}
+                    onPress={() => removal.runAction(connection)}
+                />
+                {inviteDirection === 'received' && (
+                    <IconButton
+                        icon="check"
+                        variant="selected"
+                        label={t('accept', { name })}
+                        isDisabled={isBusy}
+                        onPress={() => acceptance.runAction(connection)}
+                    />
+                )}
+            </View>
+        </Row>
+    );
+}
+
+export function PeerRow({ connection }: { connection: Connection }) {
+    const { t } = useTranslation(undefined, { keyPrefix: 'sharing.people' });
+    const requestConfirmation = useRequestConfirmation();
+    const removal = useServerAction(useAppServices().sharing.removeConnection, { showsErrorToast: true });
+    const { displayName: name } = connection;
+
+    function confirmRemoval() {
+        requestConfirmation({
+            title: t('confirmTitle', { name }),
+            message: t('confirmMessage'),
+            confirmLabel: t('confirm'),
+            isDestructive: true,
+            onConfirm: () => removal.runAction(connection)
+        });
+    }
+
+    return (
+        <Row style={styles.row}>
+            <PersonLabel connection={connection} />
+            <IconButton
+                icon="user-minus"
+                label={t('remove', { name })}
+                isDisabled={removal.isPending}
+                onPress={confirmRemoval}
+            />
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { minHeight: 56, paddingRight: spacing.small },
+    buttons: { flexDirection: 'row' }
+});

@@ -1,0 +1,66 @@
+import type { Connection } from '@protocol/sharing';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { PeerRow, RequestRow } from './ConnectionRows';
+import { InviteRow } from './InviteRow';
+
+import { RowCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { palette } from '@/constants/palette';
+
+interface ConnectionSectionsProps {
+    connections: Connection[];
+    /** True until the server has first answered, when an empty list says nothing yet. */
+    isLoading: boolean;
+}
+
+export function ConnectionSections({ connections, isLoading }: ConnectionSectionsProps) {
+    const { t } = useTranslation(undefined, { keyPrefix: 'sharing' });
+    const [requests, peers] = partition(connections, (connection) => connection.status === 'pending');
+    return (
+        <>
+            {requests.length > 0 && (
+                <>
+                    <SectionTitle title={t('requests.title')} />
+                    <RowCard>
+                        {sortBy(requests, 'inviteDirection').map((connection) => (
+                            <RequestRow
+                                key={connection.id}
+                                connection={connection}
+                            />
+                        ))}
+                    </RowCard>
+                </>
+            )}
+            <SectionTitle title={t('people.title')} />
+            <RowCard>
+                {peers.map((connection) => (
+                    <PeerRow
+                        key={connection.id}
+                        connection={connection}
+                    />
+                ))}
+                {peers.length === 0 && (
+                    <ListRow
+                        icon="users"
+                        iconColor={palette.slate}
+                        title={t(isLoading ? 'loading' : 'people.empty')}
+                        subtitle={isLoading ? undefined : t('people.emptyHint')}
+                    >
+                        {isLoading && (
+                            <ActivityIndicator
+                                aria-hidden
+                                color={palette.slate}
+                            />
+                        )}
+                    </ListRow>
+                )}
+                <InviteRow />
+            </RowCard>
+        </>
+    );
+}

@@ -1,0 +1,30 @@
+import type { Connection } from '@protocol/sharing';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+
+/** The avatar and name at the start of a person's row. */
+export function PersonLabel({ connection, subtitle }: { connection: Connection; subtitle?: string }) {
+    return (
+        <>
+            <Avatar
+                userId={connection.peerId}
+                name={connection.displayName}
+            />
+            <View style={styles.texts}>
+                <Text numberOfLines={2}>{connection.displayName}</Text>
+                {subtitle ? (
+                    <Text
+                        variant="secondary"
+                        tone="textMuted"
+                    >
+                        {subtitle}
+                    </Text>
+                ) : null}
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1, paddingVertical: 10 } });

@@ -1,0 +1,46 @@
+import type { SharedItemType } from '@protocol/sharing';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { palette } from '@/constants/palette';
+
+const PAGE_SIZE = 10;
+
+const itemIcons = {
+    event: { icon: 'calendar', iconColor: palette.blue },
+    timetable: { icon: 'grid', iconColor: palette.purple }
+} as const;
+
+export interface ShareListEntry {
+    id: string;
+    itemType: SharedItemType;
+    title: string;
+    subtitle: string;
+    onPress: () => void;
+}
+
+export function ShareListCard({ entries }: { entries: ShareListEntry[] }) {
+    const { t } = useTranslation();
+    const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+    return (
+        <RowCard>
+            {entries.slice(0, visibleCount).map(({ id, itemType, ...rowProps }) => (
+                <ListRow
+                    key={id}
+                    {...itemIcons[itemType]}
+                    {...rowProps}
+                />
+            ))}
+            {entries.length > visibleCount && (
+                <ListRow
+                    tone="accentText"
+                    title={t('common.showMore')}
+                    hasChevron={false}
+                    onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+                />
+            )}
+        </RowCard>
+    );
+}

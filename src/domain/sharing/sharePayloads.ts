@@ -1,0 +1,47 @@
+import type { OpaqueData } from '@protocol/fields';
+import type { Share } from '@protocol/sharing';
+import sortBy from 'lodash/sortBy';
+import { z } from 'zod';
+
+import { deriveId } from '@/domain/records/deriveId';
+import { eventSchema, type LocalEvent } from '@/schemas/events/event';
+import { type Period, periodSchema } from '@/schemas/school/period';
+import { type Timetable, timetableSchema } from '@/schemas/school/timetable';
+
+/** Above what a full grid holds in both alternating weeks. */
+const MAX_SHARED_PERIODS = 400;
+
+const timetablePayloadSchema = z.object({
+    timetable: timetableSchema,
+    periods: z.array(periodSchema).max(MAX_SHARED_PERIODS)
+});
+
+export type TimetablePayload = z.infer<typeof timetablePayloadSchema>;
+
+/** An allow-list: the category, the alerts and any field added later stay private. */
+export function buildEventPayload(event: LocalEvent): OpaqueData {
+    const { title, allDay, start, end, timeZone, location, notes, repeatRule, extraStarts, exceptions } = event;
+    return { title, allDay, start, end, timeZone, location, notes, repeatRule, extraStarts, exceptions };
+}
+
+/** Periods are sorted, so that every device builds an equal payload. */
+export function buildTimetablePayload(timetable: Timetable, periods: Period[]): TimetablePayload {
+    return { timetable, periods: sortBy(periods, 'id') };
+}
+
+/** Returns the event under the share's id, or null if the payload is malformed. */
+export function parseSharedEvent({ id, payload }: Share): LocalEvent | null {
+    return eventSchema.safeParse({ ...payload, id, categoryId: null, alerts: [], externalId: null }).data ?? null;
+}
+
+/** Returns null if the payload is malformed. Ids derive from the share's, so none can equal that of an own record. */
+export function parseSharedTimetable({ id, payload }: Share): TimetablePayload | null {
+    const { data } = timetablePayloadSchema.safeParse(payload);
+    if (!data) {
+        return null;
+    }
+    return {
+        timetable: { ...data.timetable, id, days: [...new Set(data.timetable.days)] },
+        periods: data.periods.map((period, index) => ({ ...period, id: deriveId(id, String(index)), timetableId: id }))
+    };
+}
