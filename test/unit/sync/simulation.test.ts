@@ -9,6 +9,12 @@ const DISCARD_CONFLICT_COPIES = `
     CREATE TRIGGER discard_conflict_copies AFTER INSERT ON notes WHEN new.conflict_origin IS NOT NULL
     BEGIN UPDATE notes SET body = '' WHERE id = new.id; END`;
 
+// Backoff timers and jitter would make a run depend on more than its seed.
+beforeAll(() => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+});
+
 describe('three devices under random edits, network faults, restarts, clock skew and server restores', () => {
     it.each(range(firstSeed, firstSeed + seedCount))('converge and lose no writing with seed %i', async (seed) => {
         const { deviceStates, waitingCounts, lostContent } = await runSimulation(seed);

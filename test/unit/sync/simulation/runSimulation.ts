@@ -62,6 +62,7 @@ export async function runSimulation(seed: number, setupSql = '') {
         const participant = { clock, device: await startTestDevice(platform) };
         const adapter = network.createAdapter(() => user.editContent(participant.device));
         platform.network.addHost(API_ORIGIN, adapter);
+        await platform.sqlConnection.executeScript(setupSql);
         return participant;
     }
 
