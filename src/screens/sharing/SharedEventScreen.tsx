@@ -2,6 +2,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EventSummary } from '@/components/events/EventSummary';
+import { ListRow } from '@/components/ui/ListRow';
+import { describeRule } from '@/domain/events/recurrence/describeRule';
+import { getRuleAnchor } from '@/domain/events/recurrence/repeatPattern';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -22,6 +25,7 @@ export function SharedEventScreen({ route: { params } }: StaticScreenProps<{ id:
         return receivedEvent === null ? <NotFoundScreen /> : null;
     }
     const { event, ownerId, ownerName: name } = receivedEvent;
+    const color = getPersonColor(ownerId);
     const originalStart = params.start ?? findFirstOriginalStart(event);
     const details = originalStart && findOccurrenceDetails(event, originalStart);
     if (!details) {
@@ -32,9 +36,17 @@ export function SharedEventScreen({ route: { params } }: StaticScreenProps<{ id:
             <ScrollContent>
                 <EventSummary
                     details={details}
-                    color={getPersonColor(ownerId)}
+                    color={color}
                     caption={t('sharing.sharedBy', { name })}
-                />
+                >
+                    {event.repeatRule && (
+                        <ListRow
+                            icon="repeat"
+                            iconColor={color}
+                            title={describeRule(event.repeatRule, getRuleAnchor(event))}
+                        />
+                    )}
+                </EventSummary>
                 <Notice
                     icon="lock"
                     text={t('sharing.readOnly', { name })}

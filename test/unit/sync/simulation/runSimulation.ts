@@ -76,9 +76,13 @@ export async function runSimulation(seed: number, setupSql = '') {
         const { platform, stopDevice } = participant.device;
         stopDevice();
         participant.saveOpenEditor = undefined;
+        // Offline, because an edit during a request would otherwise go to the stopped app.
+        platform.network.setOnline(false);
         participant.device = await startTestDevice(platform);
         const { database, sync } = participant.device;
         await removeUnreferencedFiles({ database, fileStore: platform.fileStore, media: sync.media });
+        platform.network.setOnline(true);
+        await sync.jobQueue.waitUntilIdle();
     }
 
     const weightedSteps: [number, (participant: Participant) => unknown][] = [
@@ -112,7 +116,9 @@ export async function runSimulation(seed: number, setupSql = '') {
     const result = {
         deviceStates: await Promise.all(devices.map(readDeviceState)),
         waitingCounts: await Promise.all(devices.map(async (device) => (await device.countBacklog()).waitingCount)),
-        lostContent: [...user.expectedContent].filter((item) => contentByDevice.some((content) => !content.includes(item)))
+        lostContent: [...user.expectedContent].filter((item) =>
+            contentByDevice.some((content) => !content.includes(item))
+        )
     };
     for (const { stopDevice, platform } of devices) {
         stopDevice();
