@@ -1,5 +1,13 @@
+import { Platform } from 'react-native';
+
 import type { ReminderPlatform } from './ReminderPlatform';
+import { systemClock } from './clock/systemClock';
+import { createSystemNotifier } from './notifications/createSystemNotifier';
+import { createEventKitReminderStore } from './reminders/createEventKitReminderStore';
 
 export function createReminderPlatform(): ReminderPlatform {
-    return {};
+    return {
+        notifier: createSystemNotifier(),
+        systemReminderStore: Platform.OS === 'ios' ? createEventKitReminderStore(systemClock) : null
+    };
 }

@@ -1,3 +1,9 @@
-export function createTestReminderPlatform() {
-    return {};
+import type { ReminderPlatform } from '@/platform/ReminderPlatform';
+
+import { createRecordingNotifier } from '../../dev/standIns/createRecordingNotifier';
+
+export function createTestReminderPlatform(): ReminderPlatform & {
+    notifier: ReturnType<typeof createRecordingNotifier>;
+} {
+    return { notifier: createRecordingNotifier(), systemReminderStore: null };
 }

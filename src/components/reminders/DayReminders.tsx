@@ -1,5 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { ReminderGroup } from './ReminderGroup';
+
+import { listRemindersOfDay } from '@/database/reminders/reminderRepository';
+import { allReminderTables } from '@/database/reminders/reminderTables';
+import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import type { Day } from '@/schemas/fields';
 
-export function DayReminders(props: { day: Day }) {
-    return null;
+export function DayReminders({ day }: { day: Day }) {
+    const { t } = useTranslation();
+    const reminders = useDatabaseQuery({
+        queryKey: ['remindersOfDay', day],
+        tables: allReminderTables,
+        query: (orm) => listRemindersOfDay(orm, day)
+    });
+    return (
+        <ReminderGroup
+            title={t('reminders.title')}
+            reminders={reminders ?? []}
+        />
+    );
 }

@@ -1,1 +1,14 @@
-export const reminderSyncedTables = {};
+import { defineSyncedTable } from '../records/SyncedTable';
+
+import { reminderTable } from './reminderTables';
+
+import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
+import { localReminderSchema } from '@/schemas/reminders/reminder';
+
+export const reminderSyncedTables = {
+    reminder: defineSyncedTable({
+        table: reminderTable,
+        schema: localReminderSchema,
+        buildRow: (reminder) => ({ ...reminder, searchText: normalizeSearchText(reminder.title) })
+    })
+};

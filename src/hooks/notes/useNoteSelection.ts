@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useHasNotes } from './useNoteQueries';
 
@@ -14,6 +14,13 @@ export function useNoteSelection(folderId?: string) {
     const { generateId } = useAppServices().platform;
     const [noteParams, setNoteParams] = useState<NoteParams | null>(null);
     const [tag, selectTag] = useState<string>();
+
+    // A rotation that removes the second pane keeps its note open, as a screen.
+    useEffect(() => {
+        if (!hasTwoPanes && noteParams && navigation.isFocused()) {
+            navigation.navigate('Note', noteParams);
+        }
+    }, [hasTwoPanes, navigation, noteParams]);
 
     function showNote(params: NoteParams) {
         if (hasTwoPanes) {

@@ -1,5 +1,21 @@
-import type { QuickAddTarget } from '@/hooks/calendar/QuickAddTarget';
+import { useNavigation } from '@react-navigation/native';
+
+import { useReminderActions } from './useReminderActions';
+
+import { buildReminderDraft } from '@/domain/reminders/reminderDrafts';
+import type { QuickAddEntry, QuickAddTarget } from '@/hooks/calendar/QuickAddTarget';
+import type { ReminderPrefill } from '@/schemas/reminders/reminder';
+
+/** A range of days gives the start and due dates. A time belongs to the first day. */
+function convertEntry({ title, startDay, startTime, endDay = startDay }: QuickAddEntry): ReminderPrefill {
+    return { title, startDate: startDay, dueDate: startTime ? startDay : endDay, time: startTime };
+}
 
 export function useReminderQuickAdd(): QuickAddTarget {
-    return { addEntry: async () => false, openEditor: () => undefined };
+    const navigation = useNavigation();
+    const { addReminder } = useReminderActions();
+    return {
+        addEntry: (entry) => addReminder(buildReminderDraft(convertEntry(entry), entry.startDay)),
+        openEditor: (entry) => navigation.navigate('NewReminder', convertEntry(entry))
+    };
 }

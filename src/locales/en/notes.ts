@@ -8,7 +8,7 @@ export const notes = {
     empty: { title: 'Create your first note', message: 'Lists, ideas and lecture notes, sorted by folder and tag.' },
     emptyFolder: { title: 'No notes in this folder', message: 'Write a note here, or move one in from its menu.' },
     noMatches: { title: 'No notes found', message: 'Check the spelling, or try another word or tag.' },
-    noSelection: { title: 'No note open', message: 'Choose a note to read it here, or start a new one.' },
+    noSelection: { title: 'No note open', message: 'Choose a note to read it here.' },
     sections: { pinned: 'Pinned', folders: 'Folders' },
     layouts: { grid: 'Show as grid', list: 'Show as list' },
     sort: 'Sort',

@@ -9,6 +9,9 @@ import { searchNotes } from '@/database/notes/noteRepository';
 import { noteTable } from '@/database/notes/noteTable';
 import type { SearchQuery } from '@/database/search/SearchQuery';
 import { searchDayPages, searchDiaryEntries, searchTasks } from '@/database/search/searchRepository';
+import { searchReminders } from '@/database/reminders/reminderRepository';
+import { allReminderTables } from '@/database/reminders/reminderTables';
+import { logSearchProviders } from '@/services/log/logSearchProviders';
 import { taskTable } from '@/database/tasks/taskTable';
 import { type SearchKind, searchKinds, type SearchResult } from '@/domain/search/SearchResult';
 import { extractSnippet } from '@/domain/search/highlightMatches';
@@ -18,7 +21,9 @@ const providers: SearchProvider[] = [
     { kind: 'task', tables: [taskTable], listResults: searchTasks },
     { kind: 'note', tables: [noteTable], listResults: searchNotes },
     { kind: 'diary', tables: [diaryEntryTable], listResults: searchDiaryEntries },
-    { kind: 'page', tables: [dayPageTable], listResults: searchDayPages }
+    { kind: 'page', tables: [dayPageTable], listResults: searchDayPages },
+    { kind: 'reminder', tables: allReminderTables, listResults: searchReminders },
+    ...logSearchProviders
 ];
 
 export const searchedTables = providers.flatMap((provider) => provider.tables);

@@ -33,7 +33,10 @@ export function NoteAttributes({ note, onChange }: { note: Note; onChange: (fiel
     }
 
     return (
-        <ChipRow label={t('notes.fields.details')}>
+        <ChipRow
+            isScrollable
+            label={t('notes.fields.details')}
+        >
             <Chip
                 {...getLabelProps(t('notes.fields.folder'), folder?.name)}
                 icon="folder"

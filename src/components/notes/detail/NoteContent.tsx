@@ -11,7 +11,7 @@ import { AutosaveStatus } from '@/components/ui/AutosaveStatus';
 import { Card } from '@/components/ui/Card';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextInput } from '@/components/ui/TextInput';
-import { spacing } from '@/constants/layout';
+import { sizes, spacing } from '@/constants/layout';
 import { useMarkdownInput } from '@/hooks/notes/useMarkdownInput';
 import type { NoteDraftEditor } from '@/hooks/notes/useNoteDraft';
 
@@ -107,7 +107,8 @@ export function NoteContent({ editor }: { editor: NoteDraftEditor }) {
 }
 
 const styles = StyleSheet.create({
-    page: { flexGrow: 1, gap: spacing.gap, marginBottom: -72 },
+    // The bottom clearance keeps the cursor above the toolbar while typing, and is not needed as empty space.
+    page: { flexGrow: 1, gap: spacing.gap, marginBottom: -sizes.addButtonClearance },
     body: { flexGrow: 1, minHeight: 160 },
     status: { paddingHorizontal: spacing.gutter, paddingVertical: 2 }
 });

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ReminderGroup } from './ReminderGroup';
+import { SystemReminderNotice } from './SystemReminderNotice';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TextButton } from '@/components/ui/TextButton';
+import { palette } from '@/constants/palette';
+import { getReminderSection, reminderSections } from '@/domain/reminders/describeReminder';
+import { usePagedReminders } from '@/hooks/reminders/usePagedReminders';
+import { useToday } from '@/hooks/useClock';
+
+/** The reminders that have started, by due date, and the latest completed ones. */
+export function ReminderList() {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const today = useToday();
+    const { reminders: openReminders, loadMore: loadMoreOpen } = usePagedReminders('open');
+    const { reminders: completedReminders, loadMore: loadMoreCompleted } = usePagedReminders('completed');
+    if (!openReminders || !completedReminders) {
+        return null;
+    }
+    return (
+        <ScrollContent>
+            <SystemReminderNotice />
+            {openReminders.length === 0 && (
+                <EmptyState
+                    icon="bell"
+                    iconColor={palette.orange}
+                    title={t('reminders.empty.title')}
+                    message={t('reminders.empty.message')}
+                    action={{
+                        icon: 'plus',
+                        label: t('reminders.add'),
+                        onPress: () => navigation.navigate('NewReminder')
+                    }}
+                />
+            )}
+            {reminderSections.map((section) => (
+                <ReminderGroup
+                    key={section}
+                    title={t(`reminders.sections.${section}`)}
+                    reminders={openReminders.filter((reminder) => getReminderSection(reminder, today) === section)}
+                />
+            ))}
+            {loadMoreOpen && (
+                <TextButton
+                    label={t('common.showMore')}
+                    onPress={loadMoreOpen}
+                />
+            )}
+            <ReminderGroup
+                title={t('reminders.sections.completed')}
+                reminders={completedReminders}
+            />
+            {loadMoreCompleted && (
+                <TextButton
+                    label={t('reminders.showMoreCompleted')}
+                    onPress={loadMoreCompleted}
+                />
+            )}
+        </ScrollContent>
+    );
+}

@@ -1,0 +1,26 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { ReminderEditor } from '@/components/reminders/ReminderEditor';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
+import { findReminder } from '@/database/reminders/reminderRepository';
+import { allReminderTables } from '@/database/reminders/reminderTables';
+import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+
+export function EditReminderScreen({ route: { params } }: StaticScreenProps<{ id: string }>) {
+    const reminder = useDatabaseQuery({
+        queryKey: ['reminder', params.id],
+        tables: allReminderTables,
+        query: (orm) => findReminder(orm, params.id)
+    });
+    if (!reminder) {
+        return reminder === null ? <NotFoundScreen /> : null;
+    }
+    const { title, startDate, dueDate, time, repeatRule } = reminder;
+    return (
+        <ReminderEditor
+            key={reminder.systemId}
+            reminder={reminder}
+            initialDraft={{ title, startDate, dueDate, time, repeatRule }}
+        />
+    );
+}
