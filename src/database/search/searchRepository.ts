@@ -1,10 +1,12 @@
-import { desc, type SQL, sql } from 'drizzle-orm';
+import { desc, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Orm } from '../Database';
 import { dayPageTable } from '../calendar/dayPageTable';
 import { diaryEntryTable } from '../diary/diaryEntryTable';
 import { eventTable } from '../events/eventTable';
+import { externalEventTable } from '../externalCalendars/externalTables';
+import type { CachedEvent } from '@/domain/externalCalendars/applyPendingWrite';
 import { taskTable } from '../tasks/taskTable';
 
 import type { SearchQuery } from './SearchQuery';
@@ -28,6 +30,20 @@ export function listMatchingEvents(orm: Orm, { terms, limit, today }: SearchQuer
         .from(eventTable)
         .where(matchSearchTerms(searchText, terms))
         .orderBy(sql`max(${spanStart} - ${now}, ${now} - ${spanEnd}, 0)`)
+        .limit(limit);
+}
+
+/** Returns the occurrence nearest to today of each matching event or series in the cache. */
+export function listMatchingCachedEvents(orm: Orm, { terms, limit, today }: SearchQuery): Promise<CachedEvent[]> {
+    const columns = getTableColumns(externalEventTable);
+    // SQLite takes the other columns of a group from the row that has the minimum.
+    const distance = sql<number>`min(${orderByDistance(columns.start, today)})`;
+    return orm
+        .select({ ...columns, distance })
+        .from(externalEventTable)
+        .where(matchSearchTerms(columns.searchText, terms))
+        .groupBy(columns.calendarId, sql`coalesce(${columns.seriesId}, ${columns.externalId})`)
+        .orderBy(distance)
         .limit(limit);
 }
 

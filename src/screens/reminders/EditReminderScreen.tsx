@@ -5,13 +5,16 @@ import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { findReminder } from '@/database/reminders/reminderRepository';
 import { allReminderTables } from '@/database/reminders/reminderTables';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+import { useFirstLoadedValue } from '@/hooks/ui/useFirstLoadedValue';
 
 export function EditReminderScreen({ route: { params } }: StaticScreenProps<{ id: string }>) {
-    const reminder = useDatabaseQuery({
+    const storedReminder = useDatabaseQuery({
         queryKey: ['reminder', params.id],
         tables: allReminderTables,
         query: (orm) => findReminder(orm, params.id)
     });
+    const firstLoadedReminder = useFirstLoadedValue(storedReminder);
+    const reminder = storedReminder ?? firstLoadedReminder;
     if (!reminder) {
         return reminder === null ? <NotFoundScreen /> : null;
     }

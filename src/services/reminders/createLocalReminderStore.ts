@@ -25,7 +25,10 @@ export function createLocalReminderStore({
     function replaceReminder(id: string, buildReplacement: (reminder: LocalReminder) => LocalReminder) {
         return runRevertibleWrite(async (transaction) => {
             const reminder = await findRecord(transaction.orm, 'reminder', id);
-            await saveRecords(transaction, 'reminder', reminder ? [buildReplacement(reminder)] : []);
+            if (!reminder) {
+                throw new Error(`Reminder ${id} does not exist`);
+            }
+            await saveRecords(transaction, 'reminder', [buildReplacement(reminder)]);
         });
     }
 

@@ -12,12 +12,13 @@ import { searchDayPages, searchDiaryEntries, searchTasks } from '@/database/sear
 import { searchReminders } from '@/database/reminders/reminderRepository';
 import { allReminderTables } from '@/database/reminders/reminderTables';
 import { logSearchProviders } from '@/services/log/logSearchProviders';
+import { externalEventTable } from '@/database/externalCalendars/externalTables';
 import { taskTable } from '@/database/tasks/taskTable';
 import { type SearchKind, searchKinds, type SearchResult } from '@/domain/search/SearchResult';
 import { extractSnippet } from '@/domain/search/highlightMatches';
 
 const providers: SearchProvider[] = [
-    { kind: 'event', tables: [eventTable], listResults: searchEvents },
+    { kind: 'event', tables: [eventTable, externalEventTable], listResults: searchEvents },
     { kind: 'task', tables: [taskTable], listResults: searchTasks },
     { kind: 'note', tables: [noteTable], listResults: searchNotes },
     { kind: 'diary', tables: [diaryEntryTable], listResults: searchDiaryEntries },
