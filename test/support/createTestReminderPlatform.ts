@@ -5,5 +5,5 @@ import { createRecordingNotifier } from '../../dev/standIns/createRecordingNotif
 export function createTestReminderPlatform(): ReminderPlatform & {
     notifier: ReturnType<typeof createRecordingNotifier>;
 } {
-    return { notifier: createRecordingNotifier(), systemReminderStore: null };
+    return { desktopBridge: null, notifier: createRecordingNotifier(), systemReminderStore: null };
 }

@@ -2,10 +2,11 @@ import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/nati
 import { use, useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppServices } from '@/hooks/useAppServices';
+import { DESKTOP_AUTH_RETURN_URL } from '@/platform/desktop/openSystemAuthBrowser';
 
-/** Opens the item of a tapped notification. */
+/** Opens the item of a tapped notification, and of a link that the desktop shell receives. */
 export function NotificationLinkHandler() {
-    const { notifier } = useAppServices().platform;
+    const { notifier, desktopBridge } = useAppServices().platform;
     const container = use(NavigationContainerRefContext);
     const openPath = useEffectEvent(useLinkTo());
     // The tap that launched the app is reported on subscribing, which must wait until the navigator has mounted.
@@ -13,5 +14,14 @@ export function NotificationLinkHandler() {
 
     useEffect(() => container?.addListener('ready', () => setIsReady(true)), [container]);
     useEffect(() => (isReady ? notifier.subscribeToTaps((path) => openPath(path)) : undefined), [isReady, notifier]);
+    useEffect(
+        () =>
+            desktopBridge?.subscribeToLinks((url) => {
+                if (!url.startsWith(DESKTOP_AUTH_RETURN_URL)) {
+                    openPath(url.replace('fernday://', '/'));
+                }
+            }),
+        [desktopBridge]
+    );
     return null;
 }
