@@ -124,6 +124,7 @@ const useStyles = createThemedStyles((colors) => ({
         minHeight: sizes.touchTarget,
         flexDirection: 'row',
         flexWrap: 'wrap',
+        alignContent: 'center',
         alignItems: 'center',
         gap: 6,
         paddingHorizontal: 20

@@ -14,7 +14,8 @@ import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { i18n } from '@/lib/i18n';
 import type { Day } from '@/schemas/fields';
 
-const TASK_COUNT_WIDTH = 24;
+const TASK_COUNT_WIDTH = 20;
+const FOOTER_MARGIN = 6;
 
 interface MonthCellProps {
     day: Day;
@@ -42,7 +43,9 @@ function describeCell({ day, today, itemCount, taskCount, markers = [] }: MonthC
 export const MonthCell = memo(function MonthCell(props: MonthCellProps) {
     const { day, today, width, isInMonth, isSelected, taskCount, markers = [], onOpenDay } = props;
     const styles = useStyles();
-    const markerCapacity = Math.floor((width - (taskCount > 0 ? TASK_COUNT_WIDTH : 0)) / (MARKER_SIZE + MARKER_GAP));
+    const markerCapacity = Math.floor(
+        (width - FOOTER_MARGIN - (taskCount > 0 ? TASK_COUNT_WIDTH : 0)) / (MARKER_SIZE + MARKER_GAP)
+    );
     const plainEmphasis = isInMonth ? 'none' : 'muted';
     return (
         <Pressable
