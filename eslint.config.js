@@ -97,7 +97,7 @@ module.exports = defineConfig([
         extends: [typescriptEslint.configs.recommendedTypeChecked],
         languageOptions: {
             parserOptions: {
-                project: './tsconfig.json',
+                project: ['./tsconfig.json', './desktop/tsconfig.json'],
                 // Single-run inference builds a new program for each file that --fix changes.
                 disallowAutomaticSingleRunInference: true,
                 tsconfigRootDir: __dirname

@@ -32,14 +32,16 @@ export interface AppServices extends CoreServices {
 export async function createAppServices(platform: PlatformServices): Promise<AppServices> {
     const core = await createCoreServices(platform);
     const sync = await createSyncServices(core);
+    const externalCalendars = await createExternalCalendarServices(core, sync.jobQueue);
+    sync.account.registerEraseHandler(externalCalendars.eraseData);
     return {
         ...core,
         queryClient: createQueryClient(),
         overlayStore: createOverlayStore(),
         sync,
-        externalCalendars: await createExternalCalendarServices(core, sync.jobQueue),
+        externalCalendars,
         sharing: await createSharingServices(core, sync),
-        notes: await createNoteServices(core, sync),
+        notes: await createNoteServices(core),
         log: await createLogServices(core, sync),
         reminders: await createReminderServices(core),
         premium: await createPremiumServices(core)

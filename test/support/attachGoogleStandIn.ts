@@ -32,7 +32,11 @@ function createAdapter(handleRequest: (request: StandInRequest) => StandInReply 
         if (!reply) {
             throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
         }
-        return { status: reply.status, statusText: '', headers: {}, config, data: reply.body };
+        const response = { status: reply.status, statusText: '', headers: {}, config, data: reply.body };
+        if (config.validateStatus?.(reply.status) === false) {
+            throw new AxiosError(`Status ${reply.status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+        }
+        return response;
     };
 }
 
@@ -56,7 +60,7 @@ export function attachGoogleStandIn(platform: TestPlatform) {
             interceptor?.(request) ??
             (tokens
                 ? { status: 200, body: { ...tokens, scope: null } }
-                : { status: 400, body: { code: 'invalid_grant' } })
+                : { status: 400, body: { code: 'invalid_grant', message: 'The refresh token is revoked' } })
         );
     }
 

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PeerPickerRow } from '@/components/sharing/PeerPickerRow';
 import { CategoryChips } from '@/components/settings/CategoryChips';
 import { RowCard } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
@@ -24,8 +24,6 @@ interface EventEditorProps extends EventFormOptions {
     canEditRepeat?: boolean;
     canEditTiming?: boolean;
     canChangeCalendar?: boolean;
-    /** Shown while the event is in the app's own calendar. */
-    shareRow?: ReactNode;
 }
 
 export function EventEditor({
@@ -33,7 +31,6 @@ export function EventEditor({
     canEditRepeat = true,
     canEditTiming = true,
     canChangeCalendar = true,
-    shareRow,
     ...formOptions
 }: EventEditorProps) {
     const { t } = useTranslation();
@@ -111,7 +108,13 @@ export function EventEditor({
                         onChange={(alerts) => updateValues({ alerts })}
                     />
                 )}
-                {isLocal && shareRow}
+                {isLocal && formOptions.initialPeerIds && (
+                    <PeerPickerRow
+                        itemType="event"
+                        peerIds={values.peerIds}
+                        onChange={(peerIds) => updateValues({ peerIds })}
+                    />
+                )}
             </RowCard>
             <RowCard>
                 <FormTextField

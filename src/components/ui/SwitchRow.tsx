@@ -17,6 +17,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
     return (
         <ListRow {...rowProps}>
             <Switch
+                accessible
                 aria-label={rowProps.title}
                 value={value}
                 onValueChange={onChange}

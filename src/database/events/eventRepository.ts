@@ -3,6 +3,7 @@ import { getTableColumns } from 'drizzle-orm';
 import type { Orm, Transaction } from '../Database';
 import { findRecord } from '../records/recordReads';
 import { deleteRecords, saveRecords } from '../records/recordWrites';
+import { copyShares } from '../sharing/sentShareRepository';
 
 import { matchNearRange } from './eventColumns';
 import { eventTable } from './eventTable';
@@ -34,7 +35,11 @@ export function createEvent(transaction: Transaction, draft: EventDraft, id = tr
 /** Applies `edit` to the stored version of `event`, or restores `event` if another device has deleted it. */
 export async function editEvent(transaction: Transaction, event: LocalEvent, edit: OccurrenceEdit): Promise<void> {
     const storedEvent = (await findRecord(transaction.orm, 'event', event.id)) ?? event;
-    await saveRecords(transaction, 'event', editSeries(storedEvent, edit, transaction.generateId()));
+    const events = editSeries(storedEvent, edit, transaction.generateId());
+    await saveRecords(transaction, 'event', events);
+    for (const { id } of events.filter((part) => part.id !== event.id)) {
+        await copyShares(transaction, event.id, id);
+    }
 }
 
 export async function deleteOccurrences(

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Transaction } from '@/database/Database';
+import { useSetSharedPeers } from '@/hooks/sharing/useSharedPeers';
 import { createEvent } from '@/database/events/eventRepository';
 import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import { formatShortDay } from '@/domain/dates/dateLabels';
@@ -11,18 +13,26 @@ import { createExternalEvent } from '@/services/externalCalendars/externalEventW
 
 import { useViewer } from './useViewer';
 
-/** Returns a function that adds an event to a calendar and tells the user its day. `id` applies to a local event. */
-export function useAddEvent(): (draft: EventDraft, calendarId: string, id?: string) => Promise<boolean> {
+/** Returns a function that adds an event to a calendar and tells the user its day. `peerIds` applies to a local event. */
+export function useAddEvent(): (draft: EventDraft, calendarId: string, peerIds?: string[]) => Promise<boolean> {
     const { t } = useTranslation();
     const { today, timeZone } = useViewer();
     const runWrite = useDatabaseWrite();
     const showToast = useShowToast();
-    return async (draft, calendarId, id) => {
+    const setSharedPeers = useSetSharedPeers();
+
+    async function createSharedEvent(transaction: Transaction, draft: EventDraft, peerIds: string[]) {
+        const itemId = transaction.generateId();
+        await createEvent(transaction, draft, itemId);
+        await setSharedPeers(transaction, { itemType: 'event', itemId }, peerIds);
+    }
+
+    return async (draft, calendarId, peerIds = []) => {
         const text = t('calendar.quickAdd.addedOn', {
             day: formatShortDay(getEventPosition(draft, timeZone).firstDay, today)
         });
         if (calendarId === LOCAL_CALENDAR_ID) {
-            return runWrite((transaction) => createEvent(transaction, draft, id), { undoText: text });
+            return runWrite((transaction) => createSharedEvent(transaction, draft, peerIds), { undoText: text });
         }
         const isSaved = await runWrite((transaction) => createExternalEvent(transaction, calendarId, draft));
         if (isSaved) {

@@ -1,3 +1,4 @@
+import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +18,20 @@ import { useScopePrompt } from './useScopePrompt';
 export interface EventFormOptions {
     initialDraft: EventDraft;
     initialCalendarId: string;
+    /** Absent for an event that cannot be shared. */
+    initialPeerIds?: string[];
     /** For a series, the scopes to offer for these changes. */
     listScopes?: (changes: Partial<EventDraft>) => readonly SeriesScope[];
     onSave: (submission: EventSubmission) => Promise<boolean>;
 }
 
-export function useEventForm({ initialDraft, initialCalendarId, listScopes, onSave }: EventFormOptions) {
+export function useEventForm({
+    initialDraft,
+    initialCalendarId,
+    initialPeerIds = [],
+    listScopes,
+    onSave
+}: EventFormOptions) {
     const { t } = useTranslation();
     const { connections } = useAppServices().externalCalendars;
     const { requestScope, scopeSheet } = useScopePrompt(t('events.scopes.editTitle'));
@@ -41,14 +50,15 @@ export function useEventForm({ initialDraft, initialCalendarId, listScopes, onSa
             path: ['repeatRule'],
             error: t('externalCalendars.unsupportedRule')
         }),
-        initialValues: { ...initialFields, calendarId: initialCalendarId },
-        async onSave({ calendarId, ...fields }) {
+        initialValues: { ...initialFields, calendarId: initialCalendarId, peerIds: initialPeerIds },
+        async onSave({ calendarId, peerIds, ...fields }, initialValues) {
             const draft = convertFieldsToDraft(fields);
             const changes = pickDraftChanges(draft, convertFieldsToDraft(initialFields));
             const scopes =
                 Object.keys(changes).length > 0 && calendarId === initialCalendarId ? listScopes?.(changes) : undefined;
             const scope = await requestScope(scopes ?? []);
-            return scope !== null && onSave({ draft, changes, calendarId, scope });
+            const changedPeerIds = xor(peerIds, initialValues.peerIds).length > 0 ? peerIds : undefined;
+            return scope !== null && onSave({ draft, changes, calendarId, scope, peerIds: changedPeerIds });
         }
     });
     const values = useWatch({ control: form.control, compute: (currentValues) => currentValues });

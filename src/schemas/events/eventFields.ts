@@ -35,14 +35,15 @@ export const eventEditorSchema = z
         notes,
         repeatRule,
         alerts,
-        calendarId: z.string()
+        calendarId: z.string(),
+        peerIds: z.array(z.string())
     })
     .refine(isEndValid, { path: ['endDay'], error: () => i18n.t('validation.endBeforeStart') });
 
 export type EventEditorValues = z.infer<typeof eventEditorSchema>;
 
 /** An `EventDraft` in the form in which the user edits it. */
-export type EventFields = Omit<EventEditorValues, 'calendarId'>;
+export type EventFields = Omit<EventEditorValues, 'calendarId' | 'peerIds'>;
 
 /** Route parameters that prefill a new event. They can come from a link, so invalid ones are dropped. */
 export const eventPrefillSchema = z.object({

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useSetSharedPeers, useSharedPeerIds } from '@/hooks/sharing/useSharedPeers';
 import { EventEditor } from '@/components/events/EventEditor';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import type { Transaction } from '@/database/Database';
@@ -22,12 +23,17 @@ export function EditEventScreen({ route }: StaticScreenProps<OccurrenceParams>) 
     const { t } = useTranslation();
     const runWrite = useDatabaseWrite();
     const occurrence = useFirstLoadedValue(useOccurrence(route.params));
-    if (!occurrence) {
+    const sharedPeerIds = useSharedPeerIds(route.params.id);
+    const setSharedPeers = useSetSharedPeers();
+    if (!occurrence || !sharedPeerIds) {
         return occurrence === null ? <NotFoundScreen /> : null;
     }
     const { event, originalStart, draft } = occurrence;
 
-    async function saveEdit(transaction: Transaction, { changes, scope, calendarId }: EventSubmission) {
+    async function saveEdit(transaction: Transaction, { changes, scope, calendarId, peerIds }: EventSubmission) {
+        if (peerIds) {
+            await setSharedPeers(transaction, { itemType: 'event', itemId: event.id }, peerIds);
+        }
         await editEvent(transaction, event, { originalStart, changes, scope });
         if (calendarId !== LOCAL_CALENDAR_ID) {
             await moveLocalEvent(transaction, event.id, calendarId);
@@ -39,6 +45,7 @@ export function EditEventScreen({ route }: StaticScreenProps<OccurrenceParams>) 
             title={t('events.edit')}
             initialDraft={draft}
             initialCalendarId={LOCAL_CALENDAR_ID}
+            initialPeerIds={sharedPeerIds}
             // Other calendars take a rule but no exceptions to it.
             canChangeCalendar={event.exceptions.length === 0 && event.extraStarts.length === 0}
             listScopes={isSeries(event) ? listSeriesScopes : undefined}

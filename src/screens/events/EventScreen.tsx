@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ShareRow } from '@/components/sharing/ShareControls';
 import { EventActions } from '@/components/events/EventActions';
 import { EventSummary } from '@/components/events/EventSummary';
 import { IconButton } from '@/components/ui/IconButton';
@@ -73,6 +74,10 @@ export function EventScreen({ route: { params } }: StaticScreenProps<OccurrenceP
                             title={describeAlerts(draft, clockFormat)}
                         />
                     )}
+                    <ShareRow
+                        item={{ itemType: 'event', itemId: event.id }}
+                        iconColor={color}
+                    />
                 </EventSummary>
                 <EventActions
                     draft={draft}

@@ -21,7 +21,8 @@ export function NewEventScreen({ route }: StaticScreenProps<EventPrefill | undef
             title={t('events.new')}
             initialDraft={buildNewEventDraft(eventPrefillSchema.parse(route.params ?? {}), clockStore.getState())}
             initialCalendarId={defaultCalendarId}
-            onSave={({ draft, calendarId }) => addEvent(draft, calendarId)}
+            initialPeerIds={[]}
+            onSave={({ draft, calendarId, peerIds }) => addEvent(draft, calendarId, peerIds)}
         />
     );
 }

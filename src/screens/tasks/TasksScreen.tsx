@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RemindersPane } from '@/components/reminders/RemindersPane';
+import { SplitView } from '@/components/ui/SplitView';
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
 import { SearchButton } from '@/components/search/SearchButton';
 import { CategoryChips } from '@/components/settings/CategoryChips';
@@ -24,50 +26,52 @@ export function TasksScreen() {
     const categoryId = useCategory(selectedCategoryId)?.id;
     const { groups, loadMoreOverdue, loadMoreUpcoming } = useTaskGroups(categoryId);
     return (
-        <TabScreen
-            title={t('tasks.title')}
-            actions={<SearchButton />}
-            addButton={{ label: t('tasks.new'), onPress: () => setIsQuickAddOpen(true) }}
-        >
-            <View style={styles.filter}>
-                <CategoryChips
-                    kind="task"
-                    noneLabel={t('common.all')}
-                    value={categoryId ?? null}
-                    onChange={setSelectedCategoryId}
+        <SplitView detail={<RemindersPane />}>
+            <TabScreen
+                title={t('tasks.title')}
+                actions={<SearchButton />}
+                addButton={{ label: t('tasks.new'), onPress: () => setIsQuickAddOpen(true) }}
+            >
+                <View style={styles.filter}>
+                    <CategoryChips
+                        kind="task"
+                        noneLabel={t('common.all')}
+                        value={categoryId ?? null}
+                        onChange={setSelectedCategoryId}
+                    />
+                </View>
+                <FlashList
+                    data={groups}
+                    keyExtractor={(group) => group.day ?? 'overdue'}
+                    renderItem={({ item: group }) =>
+                        group.day ? (
+                            <DayTaskGroup
+                                day={group.day}
+                                group={group}
+                                categoryId={categoryId}
+                            />
+                        ) : (
+                            <OverdueTaskGroup
+                                group={group}
+                                categoryId={categoryId}
+                                onLoadMore={loadMoreOverdue}
+                            />
+                        )
+                    }
+                    onEndReached={loadMoreUpcoming}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    renderScrollComponent={KeyboardAwareListScroller}
+                    contentContainerStyle={styles.list}
                 />
-            </View>
-            <FlashList
-                data={groups}
-                keyExtractor={(group) => group.day ?? 'overdue'}
-                renderItem={({ item: group }) =>
-                    group.day ? (
-                        <DayTaskGroup
-                            day={group.day}
-                            group={group}
-                            categoryId={categoryId}
-                        />
-                    ) : (
-                        <OverdueTaskGroup
-                            group={group}
-                            categoryId={categoryId}
-                            onLoadMore={loadMoreOverdue}
-                        />
-                    )
-                }
-                onEndReached={loadMoreUpcoming}
-                maintainVisibleContentPosition={{ disabled: true }}
-                renderScrollComponent={KeyboardAwareListScroller}
-                contentContainerStyle={styles.list}
-            />
-            {isQuickAddOpen && (
-                <QuickAddSheet
-                    day={today}
-                    initialKind="task"
-                    onClose={() => setIsQuickAddOpen(false)}
-                />
-            )}
-        </TabScreen>
+                {isQuickAddOpen && (
+                    <QuickAddSheet
+                        day={today}
+                        initialKind="task"
+                        onClose={() => setIsQuickAddOpen(false)}
+                    />
+                )}
+            </TabScreen>
+        </SplitView>
     );
 }
 

@@ -1,8 +1,9 @@
 import debounce from 'lodash/debounce';
 import uniq from 'lodash/uniq';
 
+import { clearTables } from '@/database/clearTables';
 import { MINUTE_MS } from '@/constants/time';
-import { externalWriteTable } from '@/database/externalCalendars/externalTables';
+import { externalTables, externalWriteTable } from '@/database/externalCalendars/externalTables';
 import { listExternalWrites } from '@/database/externalCalendars/externalWriteRepository';
 import type { DayRange } from '@/domain/dates/days';
 import { addMonths, getMonth, listMonths, type Month } from '@/domain/dates/months';
@@ -24,6 +25,8 @@ export interface ExternalCalendarServices extends AreaServices {
     /** A source is null where the platform or the build lacks it. */
     connections: Record<SourceName, SourceConnection | null>;
     googleSession: GoogleSession | null;
+    /** Disconnects every source and discards its cache and unsent writes. */
+    eraseData: () => Promise<void>;
     /** Keeps the months of `range` loaded until the returned function is called. */
     retainRange: (range: DayRange) => () => void;
 }
@@ -86,6 +89,11 @@ export async function createExternalCalendarServices(
     return {
         connections,
         googleSession,
+        async eraseData() {
+            await database.runTransaction((transaction) => clearTables(transaction, externalTables));
+            await Promise.all(availableConnections.map((connection) => connection.disconnectSource()));
+            await googleSession?.signOut();
+        },
         retainRange(range) {
             retainedRanges.add(range);
             scheduleMonthLoad();

@@ -12,7 +12,7 @@ import {
 import { listExternalWrites } from '@/database/externalCalendars/externalWriteRepository';
 import type { Month } from '@/domain/dates/months';
 import { getSourceName, type SourceName } from '@/domain/externalCalendars/ExternalEvent';
-import { logError } from '@/lib/logError';
+import { logUnexpectedError } from '@/lib/apiClient';
 import { type CalendarSource, CalendarSourceError, type SeriesCapabilities } from '@/platform/calendars/CalendarSource';
 import type { CoreServices } from '@/services/CoreServices';
 import { loadPersistedStore } from '@/stores/loadPersistedStore';
@@ -44,7 +44,7 @@ export interface SourceConnection {
 export function reportSourceFailure(error: unknown): void {
     // Being offline is a normal state, which the connection's status already shows.
     if (!isAxiosError(error)) {
-        logError('Accessing a calendar source', error);
+        logUnexpectedError('Accessing a calendar source', error);
     }
 }
 

@@ -24,6 +24,8 @@ export interface EventSubmission {
     changes: Partial<EventDraft>;
     calendarId: string;
     scope: SeriesScope;
+    /** The people to share the event with, if the user changed them. */
+    peerIds?: string[];
 }
 
 function pickSourceFields(event: DisplayedEvent): ExternalEvent {

@@ -8,8 +8,6 @@ import { openExternalCalendars } from '../../support/openExternalCalendars';
 
 const weeklyEvent = buildGoogleEvent({ recurrence: ['RRULE:FREQ=WEEKLY;COUNT=3'] });
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('reading Google calendars', () => {
     it('follows the pages of a listing', async () => {
         const { listRows } = await openExternalCalendars([weeklyEvent]);
@@ -140,7 +138,6 @@ describe('Google tokens', () => {
     });
 
     it('does not need a reconnect when the token route is down', async () => {
-        jest.spyOn(console, 'error').mockImplementation();
         const { google, googleConnection } = await openExternalCalendars();
         google.expireAccessTokens();
         google.setInterceptor(({ url }) => (url === '/google/token' ? { status: 502 } : undefined));

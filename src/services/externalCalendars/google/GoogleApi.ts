@@ -4,7 +4,9 @@ import { z } from 'zod';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { CalendarSourceError } from '@/platform/calendars/CalendarSource';
 
-import { GOOGLE_TIMEOUT_MS, type GoogleSession } from './GoogleSession';
+import type { GoogleSession } from './GoogleSession';
+
+const GOOGLE_TIMEOUT_MS = 30_000;
 
 const rateLimitSchema = z.object({
     error: z.object({

@@ -5,14 +5,13 @@ import {
     googleTokenReplySchema,
     type GoogleTokenRequest
 } from '@protocol/google';
-import axios from 'axios';
 import { z } from 'zod';
 
+import { createApiClient, hasErrorCode } from '@/lib/apiClient';
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { CalendarSourceError } from '@/platform/calendars/CalendarSource';
 
-export const GOOGLE_TIMEOUT_MS = 30 * SECOND_MS;
 const REFRESH_TOKEN_KEY = 'googleRefreshToken';
 const SCOPES = [
     'https://www.googleapis.com/auth/calendar.events',
@@ -44,23 +43,15 @@ export function createGoogleSession({
     if (!apiBaseUrl || !googleClientId) {
         return null;
     }
-    const server = axios.create({
-        baseURL: apiBaseUrl,
-        adapter: network.httpAdapter,
-        timeout: GOOGLE_TIMEOUT_MS,
-        validateStatus: null
-    });
+    const server = createApiClient({ baseURL: apiBaseUrl, adapter: network.httpAdapter });
     let accessToken: { value: string; expiresAt: number } | null = null;
 
     async function requestTokens(grant: GoogleTokenRequest): Promise<GoogleTokenReply> {
-        const { status, data } = await server.post<unknown>(GOOGLE_TOKEN_PATH, grant);
-        if (invalidGrantSchema.safeParse(data).success) {
-            throw new CalendarSourceError('unauthorized', `Google refused the ${grant.grantType} grant`);
+        try {
+            return googleTokenReplySchema.parse((await server.post(GOOGLE_TOKEN_PATH, grant)).data);
+        } catch (error) {
+            throw hasErrorCode(error, 'invalid_grant') ? new CalendarSourceError('unauthorized', error.message) : error;
         }
-        if (status !== 200) {
-            throw new Error(`POST ${GOOGLE_TOKEN_PATH} returned status ${status}`);
-        }
-        return googleTokenReplySchema.parse(data);
     }
 
     async function storeTokens(reply: GoogleTokenReply): Promise<string> {
