@@ -12,7 +12,7 @@ import { useSetRouteParams } from '@/hooks/ui/useSetRouteParams';
 
 const segments = ['timetable', 'exams'] as const;
 export type SchoolSegment = (typeof segments)[number];
-export type SchoolParams = { segment?: SchoolSegment };
+export type SchoolParams = { segment?: SchoolSegment; timetableId?: string };
 
 interface SchoolFrameProps {
     segment: SchoolSegment;

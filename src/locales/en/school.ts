@@ -7,6 +7,7 @@ export const school = {
     timetable: {
         choose: 'Timetables',
         options: 'Timetable options',
+        share: 'Share timetable',
         new: 'New timetable',
         edit: 'Edit timetable',
         copy: 'Copy to a new term',

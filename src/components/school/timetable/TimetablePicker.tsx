@@ -9,11 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/layout';
 import { formatDate } from '@/domain/dates/dateLabels';
+import type { TimetableSelection } from '@/hooks/school/useTimetableSelection';
 import { useToday } from '@/hooks/useClock';
 import type { Timetable } from '@/schemas/school/timetable';
 
 interface TimetablePickerProps {
-    timetables: Timetable[];
+    selection: TimetableSelection;
     selectedTimetable: Timetable;
     /** Muted text at the end of the line. */
     summary: string;
@@ -21,16 +22,21 @@ interface TimetablePickerProps {
 }
 
 /** The name of the open timetable, which opens the list of all of them. */
-export function TimetablePicker({ timetables, selectedTimetable, summary, onSelect }: TimetablePickerProps) {
+export function TimetablePicker({ selection, selectedTimetable, summary, onSelect }: TimetablePickerProps) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
     const [isOpen, setIsOpen] = useState(false);
 
-    const options: Option<string | null>[] = timetables.map(({ id, name, termStart, termEnd }) => ({
+    const ownOptions: Option<string | null>[] = selection.ownTimetables.map(({ id, name, termStart, termEnd }) => ({
         value: id,
         label: name,
         description: t('dates.range', { start: formatDate(termStart, today), end: formatDate(termEnd, today) })
+    }));
+    const receivedOptions = selection.receivedTimetables.map(({ timetable, ownerName }) => ({
+        value: timetable.id,
+        label: timetable.name,
+        description: t('sharing.sharedBy', { name: ownerName })
     }));
 
     return (
@@ -61,7 +67,11 @@ export function TimetablePicker({ timetables, selectedTimetable, summary, onSele
             {isOpen && (
                 <OptionSheet
                     title={t('school.timetable.choose')}
-                    options={[...options, { value: null, label: t('school.timetable.new'), icon: 'plus' }]}
+                    options={[
+                        ...ownOptions,
+                        ...receivedOptions,
+                        { value: null, label: t('school.timetable.new'), icon: 'plus' }
+                    ]}
                     selectedValue={selectedTimetable.id}
                     onSelect={(id) => (id ? onSelect(id) : navigation.navigate('NewTimetable'))}
                     onClose={() => setIsOpen(false)}
