@@ -1,3 +1,7 @@
+import memoize from 'lodash/memoize';
+
+import { mixColors } from '@/lib/colors';
+
 const lightColors = {
     background: '#f5f6f8',
     surface: '#ffffff',
@@ -52,3 +56,53 @@ export interface Theme {
 
 export const lightTheme: Theme = { mode: 'light', colors: lightColors };
 export const darkTheme: Theme = { mode: 'dark', colors: darkColors };
+
+export const colorThemeNames = ['emerald', 'ocean', 'lavender', 'rose', 'sunset', 'graphite'] as const;
+export type ColorThemeName = (typeof colorThemeNames)[number];
+
+export const DEFAULT_COLOR_THEME = 'emerald';
+
+/** `accent` is light enough to be text in dark mode, and `deepAccent` dark enough to be text in light mode. */
+const premiumAccents: Record<
+    Exclude<ColorThemeName, typeof DEFAULT_COLOR_THEME>,
+    { accent: string; deepAccent: string }
+> = {
+    ocean: { accent: '#4db5f5', deepAccent: '#0f62a0' },
+    lavender: { accent: '#b79cf7', deepAccent: '#6540bd' },
+    rose: { accent: '#f98fb4', deepAccent: '#b0245a' },
+    sunset: { accent: '#ffa24c', deepAccent: '#9e4a06' },
+    graphite: { accent: '#aebacb', deepAccent: '#3a4657' }
+};
+
+export const getColorTheme = memoize((name: ColorThemeName): Record<Theme['mode'], Theme> => {
+    if (name === DEFAULT_COLOR_THEME) {
+        return { light: lightTheme, dark: darkTheme };
+    }
+    const { accent, deepAccent } = premiumAccents[name];
+    const onAccent = mixColors(deepAccent, '#000000', 0.25);
+    return {
+        light: {
+            mode: 'light',
+            colors: {
+                ...lightColors,
+                accent,
+                onAccent,
+                accentText: deepAccent,
+                accentSoft: mixColors(accent, lightColors.surface, 0.2),
+                background: mixColors(accent, '#f9f9f9', 0.06),
+                drawerHeaderBackground: deepAccent
+            }
+        },
+        dark: {
+            mode: 'dark',
+            colors: {
+                ...darkColors,
+                accent,
+                onAccent,
+                accentText: accent,
+                accentSoft: mixColors(accent, darkColors.surface, 0.15),
+                drawerHeaderBackground: mixColors(deepAccent, darkColors.surface, 0.35)
+            }
+        }
+    };
+});

@@ -1,1 +1,9 @@
-export type PremiumPlatform = Record<never, never>;
+import type { WidgetHost } from '@/widgets/WidgetHost';
+
+import type { Billing } from './billing/Billing';
+
+export interface PremiumPlatform {
+    billing: Billing;
+    /** Null where the system has no widgets. */
+    widgetHost: WidgetHost | null;
+}

@@ -1,5 +1,8 @@
+import { systemWidgetHost } from '@/widgets/systemWidgetHost';
+
 import type { PremiumPlatform } from './PremiumPlatform';
+import { unavailableBilling } from './billing/unavailableBilling';
 
 export function createPremiumPlatform(): PremiumPlatform {
-    return {};
+    return { billing: unavailableBilling, widgetHost: systemWidgetHost };
 }

@@ -1,1 +1,2 @@
+/** Only Android runs widget code inside the app's own JavaScript bundle. */
 export function registerWidgets(): void {}

@@ -2,13 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, useEffect } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 
-import { darkTheme, lightTheme } from '@/constants/theme';
+import { getColorTheme } from '@/constants/theme';
+import { usePremium } from '@/hooks/premium/usePremium';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { ThemeContext } from '@/hooks/ui/useTheme';
 
 export function AppThemeProvider({ children }: PropsWithChildren) {
     const preference = useSetting('theme');
     const systemScheme = useColorScheme();
+    const colorTheme = usePremium((premium) => premium.colorTheme);
     const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
 
     useEffect(() => {
@@ -19,7 +21,7 @@ export function AppThemeProvider({ children }: PropsWithChildren) {
     }, [preference]);
 
     return (
-        <ThemeContext value={isDark ? darkTheme : lightTheme}>
+        <ThemeContext value={getColorTheme(colorTheme)[isDark ? 'dark' : 'light']}>
             <StatusBar style={isDark ? 'light' : 'dark'} />
             {children}
         </ThemeContext>

@@ -42,7 +42,7 @@ export function AnniversariesScreen() {
     return (
         <StackScreen
             title={t('log.types.anniversaries')}
-            addButton={addAction}
+            addButton={groups && addAction}
         >
             <ScreenList
                 data={rows}

@@ -54,7 +54,7 @@ export function PhotosScreen() {
     return (
         <StackScreen
             title={t('log.types.photo')}
-            addButton={isEmpty ? undefined : addAction}
+            addButton={photos?.length ? addAction : undefined}
         >
             {isEmpty ? (
                 <EmptyState

@@ -1,19 +1,11 @@
 import Svg, { Path } from 'react-native-svg';
 
-import { buildLinePath } from '@/domain/log/chartLayout';
+import { buildSparklinePath } from '@/domain/log/sparkline';
 
 const SIZE = { width: 140, height: 28 };
-const INSET = 2;
 
 /** The shape of a trend, without axes. Fewer than two values leave the space empty. */
 export function Sparkline({ values, color }: { values: number[]; color: string }) {
-    const maximum = Math.max(...values);
-    const spread = maximum - Math.min(...values);
-    const points = values.map((value, index) => ({
-        x: INSET + (index * (SIZE.width - 2 * INSET)) / (values.length - 1),
-        y: INSET + (spread === 0 ? 0.5 : (maximum - value) / spread) * (SIZE.height - 2 * INSET)
-    }));
-
     return (
         <Svg
             aria-hidden
@@ -24,7 +16,7 @@ export function Sparkline({ values, color }: { values: number[]; color: string }
         >
             {values.length > 1 && (
                 <Path
-                    d={buildLinePath(points)}
+                    d={buildSparklinePath(values, SIZE)}
                     fill="none"
                     stroke={color}
                     strokeWidth={2}

@@ -1,0 +1,4 @@
+import type { WidgetHost } from './WidgetHost';
+
+/** The desktop has no widgets. */
+export const systemWidgetHost: WidgetHost | null = null;
