@@ -111,7 +111,7 @@ export async function runSimulation(seed: number, setupSql = '') {
 
     network.endFaults();
     const devices = participants.map((participant) => participant.device);
-    await syncDevices(...devices, ...devices);
+    await syncDevices(...devices, ...devices, ...devices);
     const contentByDevice = await Promise.all(devices.map(listAvailableContent));
     const result = {
         deviceStates: await Promise.all(devices.map(readDeviceState)),
