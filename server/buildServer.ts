@@ -17,6 +17,7 @@ import { sendError } from './routes/sendError';
 import { addConnectionRoutes, addShareRoutes } from './routes/sharingRoutes';
 import { addSyncRoutes } from './routes/syncRoutes';
 
+const DESKTOP_ORIGIN = 'app://fernday';
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 const MAX_REQUESTS_PER_MINUTE = 12_000;
@@ -67,7 +68,8 @@ export async function buildServer(
         reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
     });
     await server.register(cors, {
-        origin: (origin, callback) => callback(null, origin !== undefined && context.isOriginAllowed(origin)),
+        origin: (origin, callback) =>
+            callback(null, origin === DESKTOP_ORIGIN || context.isOriginAllowed(origin ?? '')),
         methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
         exposedHeaders: ['etag'],
         maxAge: PREFLIGHT_LIFETIME_SECONDS

@@ -100,13 +100,17 @@ describe('oversized input', () => {
 
         const reply = await owner.uploadFile(`${ID}.jpg`, Buffer.alloc(20_971_521));
 
-        expect(reply.json()).toEqual({ code: 'too_large', message: 'Content-Length is 20971521; the limit is 20971520' });
+        expect(reply.json()).toEqual({
+            code: 'too_large',
+            message: 'Content-Length is 20971521; the limit is 20971520'
+        });
     });
 });
 
 describe('cross-origin requests', () => {
     it.each([
         ['https://app.example.com', 'https://app.example.com'],
+        ['app://fernday', 'app://fernday'],
         ['https://other.example.com', undefined]
     ])('from %s are allowed for %s', async (origin, expectedHeader) => {
         const api = await buildApi({ isOriginAllowed: (candidate) => candidate === 'https://app.example.com' });

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { palette } from '@/constants/palette';
 import { useServerAction } from '@/hooks/sync/useServerAction';
 import { useSession } from '@/hooks/sync/useSession';
-import { useUnsyncedWarning } from '@/hooks/sync/useUnsyncedWarning';
+import { useUnsyncedCount } from '@/hooks/sync/useSyncSummary';
 import { useRequestConfirmation } from '@/hooks/ui/useRequestConfirmation';
 import { useShowToast } from '@/hooks/ui/useShowToast';
 import { useAppServices } from '@/hooks/useAppServices';
@@ -23,12 +23,13 @@ function useAccountAction(name: 'signOut' | 'deleteAccount') {
 export function AccountSettingsRows() {
     const { t } = useTranslation();
     const { account } = useSession();
-    const unsyncedWarning = useUnsyncedWarning();
+    const unsyncedCount = useUnsyncedCount();
     const requestConfirmation = useRequestConfirmation();
     const signOut = useAccountAction('signOut');
     const deletion = useAccountAction('deleteAccount');
 
     function confirmSignOut() {
+        const unsyncedWarning = unsyncedCount > 0 && t('sync.signOut.unsynced', { count: unsyncedCount });
         requestConfirmation({
             title: t('sync.signOut.title'),
             message: compact([unsyncedWarning, t('sync.signOut.message')]).join(' '),

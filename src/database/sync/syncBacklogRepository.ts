@@ -3,12 +3,14 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Orm, Transaction } from '../Database';
 import { findLocalVersions, type LocalVersion } from '../records/localVersions';
 import { syncStateTable } from '../records/syncStateTable';
+import { listPendingShareIds } from '../sharing/sentShareRepository';
+import { sentShareTable } from '../sharing/sharingTables';
 
 import { type MediaTransfer, mediaTransferTable } from './mediaTransferRepository';
 
 import type { SyncBacklog } from '@/domain/sync/getSyncStatus';
 
-export const syncBacklogTables = [syncStateTable, mediaTransferTable];
+export const syncBacklogTables = [syncStateTable, mediaTransferTable, sentShareTable];
 
 function countRejectedRecords(orm: Orm): Promise<number> {
     return orm.$count(syncStateTable, isNotNull(syncStateTable.rejection));
@@ -22,8 +24,9 @@ export async function countWaitingRecords(orm: Orm): Promise<number> {
 export async function countSyncBacklog(orm: Orm): Promise<SyncBacklog> {
     const { direction, rejection } = mediaTransferTable;
     const uploadCount = await orm.$count(mediaTransferTable, and(eq(direction, 'upload'), isNull(rejection)));
+    const pendingShareIds = await listPendingShareIds(orm, ['create', 'update', 'delete']);
     return {
-        waitingCount: (await countWaitingRecords(orm)) + uploadCount,
+        waitingCount: (await countWaitingRecords(orm)) + uploadCount + pendingShareIds.length,
         downloadCount: await orm.$count(mediaTransferTable, eq(direction, 'download')),
         rejectedCount: (await countRejectedRecords(orm)) + (await orm.$count(mediaTransferTable, isNotNull(rejection)))
     };
@@ -43,7 +46,7 @@ export async function listRejections(
 
 /** Makes every rejected record and file wait for another attempt. */
 export async function clearRejections(transaction: Transaction): Promise<void> {
-    for (const table of syncBacklogTables) {
+    for (const table of [syncStateTable, mediaTransferTable]) {
         await transaction.orm.update(table).set({ rejection: null }).where(isNotNull(table.rejection));
         transaction.changedTables.add(table);
     }

@@ -29,3 +29,9 @@ export function useSyncSummary(): SyncSummary | undefined {
     });
     return stored && { ...stored, progress, status: getSyncStatus(session.status, phase, stored) };
 }
+
+/** Returns the number of changes that only this device holds. */
+export function useUnsyncedCount(): number {
+    const summary = useSyncSummary();
+    return summary ? summary.waitingCount + summary.rejectedCount : 0;
+}

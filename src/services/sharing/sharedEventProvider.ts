@@ -1,4 +1,4 @@
-import compact from 'lodash/compact';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { listReceivedEventsNearRange, receivedEventTables } from '@/database/sharing/receivedShareRepository';
 import { expandEvent } from '@/domain/events/recurrence/occurrences';
@@ -20,7 +20,7 @@ export const sharedEventProvider: CalendarItemProvider = {
                     key: path,
                     path,
                     title: details.title,
-                    subtitle: compact([ownerName, details.location]).join(' · '),
+                    subtitle: joinDetails(ownerName, details.location),
                     color: getPersonColor(ownerId),
                     tag: i18n.t('sharing.tag'),
                     categoryName: null,

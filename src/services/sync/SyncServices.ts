@@ -11,11 +11,16 @@ import { type MediaContext, removeUnreferencedFiles } from './media/mediaTransfe
 
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { applyUnknownData } from '@/database/sync/applyUnknownData';
+import { listMediaKeys } from '@/domain/sync/mediaKeys';
+import type { RecordChange } from '@/database/Database';
+import isEqual from 'lodash/isEqual';
 import { logError } from '@/lib/logError';
 import type { AreaServices, CoreServices } from '@/services/CoreServices';
 
 const WRITE_DELAY_MS = 1.5 * SECOND_MS;
-const MAX_WRITE_DELAY_MS = 20 * SECOND_MS;
+/** Each save of handwriting is a whole new file, and only the versions that are pushed are uploaded. */
+const INK_WRITE_DELAY_MS = 15 * SECOND_MS;
+/** Also bounds how long continuous writing can postpone a cycle. */
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
 
@@ -27,18 +32,26 @@ export interface SyncServices extends AreaServices {
     session: Session;
 }
 
+function replacesInk({ type, before, after }: RecordChange): boolean {
+    return type === 'dayPage' && !isEqual(listMediaKeys(before), listMediaKeys(after));
+}
+
 /** Syncs after a write, on entering and leaving the foreground, on reconnect, on sign-in and periodically. */
 function startSyncTriggers({ database, platform }: CoreServices, session: Session, engine: SyncEngine): () => void {
-    const scheduleDelayedCycle = debounce(engine.scheduleCycle, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
+    const scheduleAfterWrite = debounce(engine.scheduleCycle, WRITE_DELAY_MS);
+    const scheduleAfterInkWrite = debounce(engine.scheduleCycle, INK_WRITE_DELAY_MS);
     const pollTimer = setInterval(engine.scheduleCycle, POLL_INTERVAL_MS);
     const stopFunctions = [
         () => clearInterval(pollTimer),
-        () => scheduleDelayedCycle.cancel(),
+        () => scheduleAfterWrite.cancel(),
+        () => scheduleAfterInkWrite.cancel(),
         platform.lifecycle.subscribeToForeground(engine.scheduleCycle),
         platform.network.subscribeToReconnect(engine.scheduleCycle),
         database.subscribeToChanges(({ recordChanges }) => {
-            if (recordChanges.length > 0) {
-                scheduleDelayedCycle();
+            if (recordChanges.some(replacesInk)) {
+                scheduleAfterInkWrite();
+            } else if (recordChanges.length > 0) {
+                scheduleAfterWrite();
             }
         }),
         session.store.subscribe(({ status }) => {

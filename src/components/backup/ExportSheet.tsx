@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { RowCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { palette } from '@/constants/palette';
+import { useBackupTask } from '@/hooks/backup/useBackupTask';
+import { useAppServices } from '@/hooks/useAppServices';
+import { exportBackup, type ExportResult } from '@/services/backup/exportBackup';
+
+import { TaskProgress } from './TaskProgress';
+
+function ExportIntroduction({ hasFailed }: { hasFailed: boolean }) {
+    const { t } = useTranslation(undefined, { keyPrefix: 'backup.export' });
+    return (
+        <>
+            <Text tone="textMuted">{t('message')}</Text>
+            <RowCard>
+                <ListRow
+                    icon="archive"
+                    iconColor={palette.green}
+                    title={t('everything')}
+                    subtitle={t('everythingDetail')}
+                />
+                <ListRow
+                    icon="file-text"
+                    iconColor={palette.blue}
+                    title={t('readable')}
+                    subtitle={t('readableDetail')}
+                />
+            </RowCard>
+            {hasFailed ? (
+                <Notice
+                    isError
+                    text={t('failed')}
+                />
+            ) : (
+                <Notice
+                    icon="unlock"
+                    text={t('privacy')}
+                />
+            )}
+        </>
+    );
+}
+
+function ExportOutcome({ fileName, itemCount, mediaCount, missingMediaCount }: ExportResult) {
+    const { t } = useTranslation(undefined, { keyPrefix: 'backup.export' });
+    return (
+        <>
+            <Text tone="textMuted">{fileName}</Text>
+            <RowCard>
+                <ListRow
+                    icon="check"
+                    iconColor={palette.green}
+                    title={t('items')}
+                    value={itemCount.toLocaleString()}
+                />
+                <ListRow
+                    icon="image"
+                    iconColor={palette.orange}
+                    title={t('files')}
+                    value={mediaCount.toLocaleString()}
+                />
+            </RowCard>
+            {missingMediaCount > 0 && (
+                <Notice
+                    isError
+                    text={t('missing', { count: missingMediaCount })}
+                />
+            )}
+        </>
+    );
+}
+
+export function ExportSheet({ onClose }: { onClose: () => void }) {
+    const { t } = useTranslation();
+    const services = useAppServices();
+    const { task, startTask, cancelTask } = useBackupTask<ExportResult>();
+    return (
+        <Sheet
+            title={t(task.status === 'done' ? 'backup.export.done' : 'backup.export.title')}
+            onClose={onClose}
+        >
+            {(task.status === 'idle' || task.status === 'failed') && (
+                <>
+                    <ExportIntroduction hasFailed={task.status === 'failed'} />
+                    <Button
+                        icon="download"
+                        label={t('backup.export.start')}
+                        onPress={() => startTask((control) => exportBackup(services, control))}
+                    />
+                </>
+            )}
+            {task.status === 'running' && (
+                <TaskProgress
+                    label={t('backup.export.progress')}
+                    progress={task.progress}
+                    onCancel={cancelTask}
+                />
+            )}
+            {task.status === 'done' && (
+                <>
+                    <ExportOutcome {...task.result} />
+                    <Button
+                        label={t('common.done')}
+                        onPress={onClose}
+                    />
+                </>
+            )}
+        </Sheet>
+    );
+}
