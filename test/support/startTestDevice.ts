@@ -1,11 +1,6 @@
-import { eq } from 'drizzle-orm';
-
+import { createRecordAccess } from './createRecordAccess';
 import type { TestPlatform } from './createTestPlatform';
 
-import { findRecords } from '@/database/records/recordReads';
-import { deleteRecords, saveRecords } from '@/database/records/recordWrites';
-import { syncStateTable } from '@/database/records/syncStateTable';
-import type { RecordOf, RecordType } from '@/database/records/syncedTables';
 import { countSyncBacklog } from '@/database/sync/syncBacklogRepository';
 import { createCoreServices } from '@/services/CoreServices';
 import { createSharingServices } from '@/services/sharing/SharingServices';
@@ -39,26 +34,13 @@ export async function startTestDevice(platform: TestPlatform) {
 
     return {
         ...core,
+        ...createRecordAccess(database),
         platform,
         sync,
         sharing,
         syncNow,
         stopDevice,
-        countBacklog: () => database.runQuery(countSyncBacklog),
-        saveRecords: <Type extends RecordType>(type: Type, records: RecordOf<Type>[]) =>
-            database.runTransaction((transaction) => saveRecords(transaction, type, records)),
-        deleteRecord: (type: RecordType, id: string) =>
-            database.runTransaction((transaction) => deleteRecords(transaction, type, [id])),
-        listRecords: <Type extends RecordType>(type: Type) =>
-            database.runQuery(async (orm) => {
-                const rows = await orm.select({ id: syncStateTable.id }).from(syncStateTable).where(eq(syncStateTable.type, type));
-                const ids = rows.map((row) => row.id).sort();
-                const records = await findRecords(orm, type, ids);
-                return ids.flatMap((id): RecordOf<Type>[] => {
-                    const record = records.get(id);
-                    return record ? [record] : [];
-                });
-            })
+        countBacklog: () => database.runQuery(countSyncBacklog)
     };
 }
 

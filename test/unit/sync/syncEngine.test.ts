@@ -18,10 +18,6 @@ import { fetchRecordPage, postRecords } from '@/services/sync/api/syncApi';
 
 const note = buildNote({ title: 'Shopping', body: 'milk' });
 
-async function listBodies(device: TestDevice): Promise<string[]> {
-    return (await device.listRecords('note')).map(({ body }) => body).sort();
-}
-
 async function listServerRecords({ sync }: TestDevice, type: string) {
     const { records } = await fetchRecordPage(sync.session.getActiveSession().api, { cursor: 0 });
     return records.filter((record) => record.type === type);
@@ -37,7 +33,10 @@ async function startWithSyncedNote() {
 describe('syncing records', () => {
     it('carries more records than fit in one request', async () => {
         const { phone, tablet } = await startTwoDevices();
-        await phone.saveRecords('task', times(1200, () => buildTask()));
+        await phone.saveRecords(
+            'task',
+            times(1200, () => buildTask())
+        );
 
         await syncDevices(phone, tablet);
 
@@ -46,7 +45,10 @@ describe('syncing records', () => {
 
     it('carries more text than fits in one request', async () => {
         const { phone, tablet } = await startTwoDevices();
-        await phone.saveRecords('note', times(12, () => buildNote({ body: '語'.repeat(200_000) })));
+        await phone.saveRecords(
+            'note',
+            times(12, () => buildNote({ body: '語'.repeat(200_000) }))
+        );
 
         await syncDevices(phone, tablet);
 
@@ -59,7 +61,7 @@ describe('syncing records', () => {
 
         await syncDevices(phone, tablet);
 
-        expect(await listBodies(tablet)).toEqual([]);
+        expect(await tablet.listNoteBodies()).toEqual([]);
     });
 
     it('keeps both texts of a concurrent edit when one clock is ten minutes slow', async () => {
@@ -70,8 +72,8 @@ describe('syncing records', () => {
 
         await syncDevices(phone, tablet, phone);
 
-        expect(await listBodies(phone)).toEqual(['milk, eggs', 'milk, tea']);
-        expect(await listBodies(tablet)).toEqual(['milk, eggs', 'milk, tea']);
+        expect(await phone.listNoteBodies()).toEqual(['milk, eggs', 'milk, tea']);
+        expect(await tablet.listNoteBodies()).toEqual(['milk, eggs', 'milk, tea']);
     });
 
     it('keeps text that was pulled while the user was typing', async () => {
@@ -83,7 +85,7 @@ describe('syncing records', () => {
             saveEditedRecord(transaction, 'note', note, { ...note, body: 'milk, eggs' })
         );
 
-        expect(await listBodies(phone)).toEqual(['milk, eggs', 'milk, tea']);
+        expect(await phone.listNoteBodies()).toEqual(['milk, eggs', 'milk, tea']);
     });
 
     it('makes no conflict copy of its own write after a lost reply', async () => {
@@ -99,7 +101,7 @@ describe('syncing records', () => {
         await phone.saveRecords('note', [{ ...note, body: 'milk, eggs, tea' }]);
         await syncDevices(phone, tablet);
 
-        expect(await listBodies(tablet)).toEqual(['milk, eggs, tea']);
+        expect(await tablet.listNoteBodies()).toEqual(['milk, eggs, tea']);
     });
 
     it('does not let a new device revive a deleted default category', async () => {
@@ -127,8 +129,13 @@ describe('syncing records', () => {
 
     it('keeps queued notes through a 401 and uploads each once after signing in again', async () => {
         const { server, phone } = await startTwoDevices();
-        await phone.saveRecords('note', times(3, () => buildNote()));
-        await server.context.repositories.accounts.deleteSession(hashSecret(phone.sync.session.getActiveSession().token));
+        await phone.saveRecords(
+            'note',
+            times(3, () => buildNote())
+        );
+        await server.context.repositories.accounts.deleteSession(
+            hashSecret(phone.sync.session.getActiveSession().token)
+        );
         await phone.syncNow();
         expect(phone.sync.session.store.getState().status).toBe('expired');
 
@@ -149,7 +156,7 @@ describe('a refused record', () => {
 
         await syncDevices(phone, tablet);
 
-        expect(await listBodies(tablet)).toEqual(['milk']);
+        expect(await tablet.listNoteBodies()).toEqual(['milk']);
         expect(await phone.countBacklog()).toMatchObject({ waitingCount: 0, rejectedCount: 1 });
     });
 
@@ -166,7 +173,7 @@ describe('a refused record', () => {
 
         await syncDevices(phone, tablet);
 
-        expect(await listBodies(tablet)).toEqual(['milk', 'tea']);
+        expect(await tablet.listNoteBodies()).toEqual(['milk', 'tea']);
     });
 
     it('syncs on request once the account has room again', async () => {
@@ -178,13 +185,21 @@ describe('a refused record', () => {
         server.context.storageLimitBytes = Infinity;
         await syncDevices(phone, tablet);
 
-        expect(await listBodies(tablet)).toEqual(['milk']);
+        expect(await tablet.listNoteBodies()).toEqual(['milk']);
     });
 });
 
 describe('data from a newer release', () => {
     function pushFromNewerRelease({ sync }: TestDevice, type: string, data: RecordData & { id: string }) {
-        const record = { type, id: data.id, data, deleted: false, updatedAt: 1, writeIds: [randomUUID()], baseVersion: 0 };
+        const record = {
+            type,
+            id: data.id,
+            data,
+            deleted: false,
+            updatedAt: 1,
+            writeIds: [randomUUID()],
+            baseVersion: 0
+        };
         return postRecords(sync.session.getActiveSession().api, { checkpoint: null, records: [record] });
     }
 
@@ -228,15 +243,18 @@ describe('changing accounts', () => {
     it.each([
         { choice: 'add', expectedCount: 1 },
         { choice: 'remove', expectedCount: 0 }
-    ] as const)('uploads $expectedCount notes to the new account after "$choice"', async ({ choice, expectedCount }) => {
-        const { server, phone } = await startWithSyncedNote();
-        await phone.sync.account.signOut();
+    ] as const)(
+        'uploads $expectedCount notes to the new account after "$choice"',
+        async ({ choice, expectedCount }) => {
+            const { server, phone } = await startWithSyncedNote();
+            await phone.sync.account.signOut();
 
-        await phone.sync.account.signIn(await server.createCredentials('Other'), choice);
-        await phone.syncNow();
+            await phone.sync.account.signIn(await server.createCredentials('Other'), choice);
+            await phone.syncNow();
 
-        expect(await listServerRecords(phone, 'note')).toHaveLength(expectedCount);
-    });
+            expect(await listServerRecords(phone, 'note')).toHaveLength(expectedCount);
+        }
+    );
 
     it('deletes nothing from the account when a device is erased', async () => {
         const { server, phone } = await startWithSyncedNote();
@@ -245,7 +263,7 @@ describe('changing accounts', () => {
         await phone.sync.account.signIn(await server.createCredentials('Owner'), 'add');
         await phone.syncNow();
 
-        expect(await listBodies(phone)).toEqual(['milk']);
+        expect(await phone.listNoteBodies()).toEqual(['milk']);
     });
 
     it('drops a reply that arrives after the device was erased', async () => {
@@ -261,6 +279,6 @@ describe('changing accounts', () => {
 
         await phone.syncNow();
 
-        expect(await listBodies(phone)).toEqual([]);
+        expect(await phone.listNoteBodies()).toEqual([]);
     });
 });
