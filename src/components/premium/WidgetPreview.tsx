@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Sparkline } from '@/components/log/cards/Sparkline';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type {
     ChecklistContent,
@@ -10,6 +10,12 @@ import type {
     WidgetContent,
     WidgetPalette
 } from '@/schemas/widgets/widgetSnapshot';
+
+const figureIcons: Record<FigureContent['icon'], IconName> = {
+    exam: 'book-open',
+    weight: 'scale-bathroom',
+    refresh: 'rotate-cw'
+};
 
 interface PreviewProps<Content> {
     content: Content;
@@ -32,14 +38,26 @@ export function WidgetPreview({ content, colors }: PreviewProps<WidgetContent>) 
                 />
             )}
             {content.layout !== 'checklist' && (
-                <Text
-                    isCompact
-                    variant="secondary"
-                    weight="medium"
-                    color={colors.accent}
-                >
-                    {content.title}
-                </Text>
+                <View style={styles.line}>
+                    {content.layout === 'figure' && (
+                        <View style={[styles.icon, { backgroundColor: colors.accentSoft }]}>
+                            <Icon
+                                name={figureIcons[content.icon]}
+                                size={16}
+                                color={colors.accent}
+                            />
+                        </View>
+                    )}
+                    <Text
+                        isCompact
+                        variant="secondary"
+                        weight="medium"
+                        color={colors.accent}
+                        style={styles.lineText}
+                    >
+                        {content.title}
+                    </Text>
+                </View>
             )}
             {content.layout === 'month' && (
                 <MonthPreview
@@ -89,7 +107,7 @@ function ChecklistPreview({ content: { title, summary, rows, emptyText }, colors
             {rows.slice(0, 4).map(({ text, isDone }, index) => (
                 <View
                     key={index}
-                    style={styles.task}
+                    style={styles.line}
                 >
                     <Icon
                         name={isDone ? 'check-circle' : 'circle'}
@@ -101,7 +119,7 @@ function ChecklistPreview({ content: { title, summary, rows, emptyText }, colors
                         numberOfLines={1}
                         variant="secondary"
                         color={isDone ? colors.mutedText : colors.text}
-                        style={styles.taskText}
+                        style={styles.lineText}
                     >
                         {text}
                     </Text>
@@ -179,8 +197,9 @@ function FigurePreview({ content: { value, detail, caption, trend }, colors }: P
 const styles = StyleSheet.create({
     widget: { flexBasis: '40%', flexGrow: 1, minHeight: 158, padding: 12, borderRadius: 20 },
     checklist: { gap: 6 },
-    task: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-    taskText: { flex: 1 },
+    icon: { padding: 6, borderRadius: 9 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    lineText: { flex: 1 },
     week: {
         flexGrow: 1,
         flexDirection: 'row',

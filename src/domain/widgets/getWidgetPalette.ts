@@ -40,5 +40,5 @@ export function getWidgetPalette(design: WidgetDesign, colorTheme: ColorThemeNam
     const { todayIndicator, onFill } = lightTheme.colors;
     const todayColors =
         design === 'classic' ? { today: todayIndicator, onToday: onFill } : { today: accent, onToday: background };
-    return { ...baseColors, ...todayColors };
+    return { ...baseColors, ...todayColors, accentSoft: mixColors(accent, background, 0.14) };
 }

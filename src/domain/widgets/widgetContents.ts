@@ -81,12 +81,12 @@ export function buildMonthContent(day: Day, weekStart: number): MonthWidgetConte
     };
 }
 
-type FigureFields = Pick<FigureContent, 'title'> &
+type FigureFields = Pick<FigureContent, 'icon' | 'title'> &
     Partial<Pick<FigureContent, 'value' | 'detail' | 'caption' | 'trend'>>;
 
 function buildFigure(
     path: string,
-    { title, value = '', detail = '', caption = '', trend = [] }: FigureFields
+    { icon, title, value = '', detail = '', caption = '', trend = [] }: FigureFields
 ): FigureContent {
     return {
         layout: 'figure',
@@ -94,6 +94,7 @@ function buildFigure(
         label: joinDetails(title, value, detail, caption),
         isPrivate: false,
         lockScreen: { value: value || title, detail: detail || caption },
+        icon,
         title,
         value,
         detail,
@@ -111,10 +112,11 @@ export function buildExamContent(exams: ExamWithPapers[], day: Day): FigureConte
         'countdownDay'
     );
     if (!nextCountdown) {
-        return buildFigure('school?segment=exams', { title, detail: i18n.t('widgets.exam.empty') });
+        return buildFigure('school?segment=exams', { icon: 'exam', title, detail: i18n.t('widgets.exam.empty') });
     }
     const { exam, countdownDay } = nextCountdown;
     return buildFigure(`exams/${exam.id}`, {
+        icon: 'exam',
         title,
         value: formatCountdown(countdownDay, day),
         detail: exam.title,
@@ -125,9 +127,10 @@ export function buildExamContent(exams: ExamWithPapers[], day: Day): FigureConte
 export function buildWeightContent(weight: RecentSummary | null, day: Day, showsOnLockScreen: boolean): FigureContent {
     const title = i18n.t('widgets.names.WeightWidget');
     if (!weight) {
-        return buildFigure('log', { title, detail: i18n.t('widgets.weight.empty') });
+        return buildFigure('log', { icon: 'weight', title, detail: i18n.t('widgets.weight.empty') });
     }
     const content = buildFigure('log/statistics?metric=weight', {
+        icon: 'weight',
         title,
         value: joinValueParts(weight.valueParts),
         caption: formatRelativeDay(weight.day, day),
@@ -139,5 +142,5 @@ export function buildWeightContent(weight: RecentSummary | null, day: Day, shows
 }
 
 export function buildExpiredContent(): FigureContent {
-    return buildFigure('', { title: i18n.t('common.appName'), detail: i18n.t('widgets.expired') });
+    return buildFigure('', { icon: 'refresh', title: i18n.t('common.appName'), detail: i18n.t('widgets.expired') });
 }

@@ -12,6 +12,7 @@ const paletteSchema = z.object({
     text: colorSchema,
     mutedText: colorSchema,
     accent: colorSchema,
+    accentSoft: colorSchema,
     today: colorSchema,
     onToday: colorSchema
 });
@@ -43,6 +44,7 @@ const monthSchema = commonSchema.extend({
 
 const figureSchema = commonSchema.extend({
     layout: z.literal('figure'),
+    icon: z.enum(['exam', 'weight', 'refresh']),
     title: z.string(),
     /** Empty when there is nothing to show, which `detail` then explains. */
     value: z.string(),

@@ -50,7 +50,7 @@ function buildExamItems(exam: ExamWithPapers, category: Category | undefined): C
         ...examItem,
         ...getPaperPosition(paper),
         key: paper.id,
-        title: joinDetails(exam.title, paper.subject)
+        title: joinDetails(paper.subject, exam.title)
     }));
     return paperItems.some(({ firstDay }) => firstDay === exam.date) ? paperItems : [examItem, ...paperItems];
 }

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { FlexWidget, SvgWidget } from 'react-native-android-widget';
+import { FlexWidget } from 'react-native-android-widget';
 
 import { DAYS_PER_WEEK } from '@/constants/time';
 import type { ChartSize } from '@/domain/log/chartLayout';
@@ -11,6 +11,7 @@ import type {
     WidgetPalette
 } from '@/schemas/widgets/widgetSnapshot';
 
+import { WidgetDrawing, WidgetIcon } from './WidgetDrawing';
 import { toHexColor, WidgetText } from './WidgetText';
 
 // The library calls these components as plain functions, so they can use neither hooks nor fragments.
@@ -29,20 +30,6 @@ interface LayoutProps<Content> {
     /** The space inside the widget's padding. */
     size: ChartSize;
 }
-
-function Drawing({ size, color, path }: { size: ChartSize; color: string; path: string }) {
-    const stroke = `fill="none" stroke="${color}" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"`;
-    const viewBox = `0 0 ${size.width} ${size.height}`;
-    return (
-        <SvgWidget
-            style={size}
-            svg={`<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}"><path d="${path}" ${stroke}/></svg>`}
-        />
-    );
-}
-
-const CIRCLE_PATH = 'M1 9a8 8 0 1 0 16 0a8 8 0 1 0-16 0';
-const CHECK_PATH = 'M5.5 9.5l2.5 2.5l4.5-5';
 
 export function ChecklistLayout({ content, colors, size }: LayoutProps<ChecklistContent>) {
     const rowCount = Math.max(1, Math.floor(size.height / ROW_HEIGHT) - 1);
@@ -73,10 +60,9 @@ export function ChecklistLayout({ content, colors, size }: LayoutProps<Checklist
                     key={index}
                     style={{ ...rowStyle, height: ROW_HEIGHT, flexGap: 8 }}
                 >
-                    <Drawing
-                        size={{ width: 18, height: 18 }}
+                    <WidgetIcon
+                        name={isDone ? 'checked' : 'unchecked'}
                         color={colors.accent}
-                        path={isDone ? CIRCLE_PATH + CHECK_PATH : CIRCLE_PATH}
                     />
                     <WidgetText
                         text={text}
@@ -138,19 +124,27 @@ export function MonthLayout({ content: { title, rows, todayText }, colors, size 
 }
 
 export function FigureLayout({
-    content: { title, value, detail, caption, trend },
+    content: { icon, title, value, detail, caption, trend },
     colors,
     size
 }: LayoutProps<FigureContent>) {
     const sparklineSize = { width: size.width, height: SPARKLINE_HEIGHT };
     return (
         <FlexWidget style={fillStyle}>
-            <WidgetText
-                text={title}
-                size={13}
-                color={colors.accent}
-                weight="medium"
-            />
+            <FlexWidget style={{ ...rowStyle, flexGap: 8 }}>
+                <FlexWidget style={{ padding: 5, borderRadius: 9, backgroundColor: toHexColor(colors.accentSoft) }}>
+                    <WidgetIcon
+                        name={icon}
+                        color={colors.accent}
+                    />
+                </FlexWidget>
+                <WidgetText
+                    text={title}
+                    size={13}
+                    color={colors.accent}
+                    weight="medium"
+                />
+            </FlexWidget>
             <FlexWidget style={{ flex: 1 }} />
             {value && (
                 <WidgetText
@@ -176,7 +170,7 @@ export function FigureLayout({
                 />
             )}
             {trend.length > 1 && (
-                <Drawing
+                <WidgetDrawing
                     size={sparklineSize}
                     color={colors.accent}
                     path={buildSparklinePath(trend, sparklineSize)}

@@ -49,6 +49,8 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     // An iPad also shows home screen sizes on its lock screen, in the vibrant mode.
     const isLockScreen =
         family.startsWith('accessory') || (content.isPrivate && environment.widgetRenderingMode === 'vibrant');
+    // A tinted home screen gives text and fills the same colour, so there fills must be translucent.
+    const translucentFill = '#ffffff40';
     const fullSize = 1000;
 
     function renderText(
@@ -112,8 +114,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     }
 
     function renderDayCell(text: string, color: string, isToday: boolean) {
-        // A tinted home screen gives text and fills the same colour, so there the fill is translucent.
-        const todayFill = isFullColor ? colors.today : '#ffffff40';
+        const todayFill = isFullColor ? colors.today : translucentFill;
         return (
             <VStack
                 modifiers={[
@@ -157,13 +158,29 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
         );
     }
 
-    function renderFigure({ title, value, detail, caption, trend }: FigureContent) {
+    function renderFigure({ icon, title, value, detail, caption, trend }: FigureContent) {
+        const symbolNames = { exam: 'book', weight: 'scalemass', refresh: 'arrow.clockwise' } as const;
         return (
             <VStack
                 alignment="leading"
                 spacing={1}
             >
-                {renderText(title, 13, colors.accent, 'semibold')}
+                <HStack spacing={8}>
+                    <VStack
+                        modifiers={[
+                            frame({ width: 28, height: 28 }),
+                            background(isFullColor ? colors.accentSoft : translucentFill),
+                            clipShape('roundedRectangle', 9)
+                        ]}
+                    >
+                        <Image
+                            systemName={symbolNames[icon]}
+                            size={14}
+                            color={colors.accent}
+                        />
+                    </VStack>
+                    {renderText(title, 13, colors.accent, 'semibold')}
+                </HStack>
                 <Spacer />
                 {renderText(value, 28, colors.text, 'semibold')}
                 {renderText(detail, 14, colors.text, 'regular', 2)}

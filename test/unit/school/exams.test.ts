@@ -46,7 +46,7 @@ describe('an exam on 26 January with a paper on the 29th', () => {
             await runQuery((orm) => listCalendarItems(orm, getMonthRange('2027-01'), filter, 'overview'))
         ).toMatchObject([
             { title: 'Finals', firstDay: '2027-01-26', allDay: true },
-            { title: 'Finals · Physics', firstDay: '2027-01-29', startMinute: 540, endMinute: 630 }
+            { title: 'Physics · Finals', firstDay: '2027-01-29', startMinute: 540, endMinute: 630 }
         ]);
     });
 
