@@ -1,6 +1,8 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import type { SqlConnection } from '@/platform/sql/SqlConnection';
+
 import type { RecordOf, RecordType } from './records/syncedTables';
 
 export type Orm = SqliteRemoteDatabase;
@@ -23,6 +25,8 @@ export interface DatabaseChange {
 
 export interface Transaction extends DatabaseChange {
     orm: Orm;
+    /** For bulk statements, where Drizzle's query builder costs more than SQLite. */
+    connection: SqlConnection;
     /** Epoch milliseconds at which the transaction began. */
     currentTime: number;
     generateId: () => string;

@@ -36,7 +36,7 @@ export async function openDatabase({ openSqlConnection, clock, generateId }: Dat
             const change: DatabaseChange = { changedTables: new Set(), recordChanges: [] };
             const result = await mutex.runExclusive(() =>
                 runInSqlTransaction(connection, () =>
-                    write({ ...change, orm, generateId, currentTime: clock.getCurrentTime() })
+                    write({ ...change, orm, connection, generateId, currentTime: clock.getCurrentTime() })
                 )
             );
             if (change.changedTables.size > 0) {
