@@ -1,20 +1,20 @@
 import type { MenuItemConstructorOptions } from 'electron';
 
-import type { MenuCommand } from '../../src/platform/desktop/DesktopBridge';
+import { type Command, commandKeys } from '../../protocol/commands';
 
-/** Each accelerator is the app's own shortcut with Command or Control, so that it also works while typing. */
-const commandItems: Record<MenuCommand, { label: string; key: string }> = {
-    newItem: { label: 'New Item', key: 'N' },
+/** `key` replaces the app's own key where desktop apps have another convention. */
+const commandItems: Record<Command, { label: string; key?: string }> = {
+    newItem: { label: 'New Item' },
     search: { label: 'Search', key: 'F' },
-    today: { label: 'Today', key: 'T' },
+    today: { label: 'Today' },
     previous: { label: 'Previous', key: '[' },
     next: { label: 'Next', key: ']' },
-    calendarTab: { label: 'Calendar', key: '1' },
-    tasksTab: { label: 'Tasks', key: '2' },
-    logTab: { label: 'Log', key: '3' },
-    notesTab: { label: 'Notes', key: '4' },
-    schoolTab: { label: 'School', key: '5' },
-    settings: { label: 'Settings', key: ',' },
+    openCalendar: { label: 'Calendar' },
+    openTasks: { label: 'Tasks' },
+    openLog: { label: 'Log' },
+    openNotes: { label: 'Notes' },
+    openSchool: { label: 'School' },
+    openSettings: { label: 'Settings' },
     showShortcuts: { label: 'Keyboard Shortcuts', key: '/' }
 };
 
@@ -22,11 +22,11 @@ const separator: MenuItemConstructorOptions = { type: 'separator' };
 
 export function buildMenuTemplate(
     isMac: boolean,
-    sendCommand: (command: MenuCommand) => void
+    sendCommand: (command: Command) => void
 ): MenuItemConstructorOptions[] {
-    function buildItems(...commands: MenuCommand[]): MenuItemConstructorOptions[] {
+    function buildItems(...commands: Command[]): MenuItemConstructorOptions[] {
         return commands.map((command) => {
-            const { label, key } = commandItems[command];
+            const { label, key = commandKeys[command].toUpperCase() } = commandItems[command];
             return { label, accelerator: `CommandOrControl+${key}`, click: () => sendCommand(command) };
         });
     }
@@ -34,7 +34,7 @@ export function buildMenuTemplate(
     const menus: MenuItemConstructorOptions[] = [
         {
             label: 'File',
-            submenu: [...buildItems('newItem', 'search', 'settings'), separator, { role: isMac ? 'close' : 'quit' }]
+            submenu: [...buildItems('newItem', 'search', 'openSettings'), separator, { role: isMac ? 'close' : 'quit' }]
         },
         { role: 'editMenu' },
         {
@@ -52,7 +52,7 @@ export function buildMenuTemplate(
             submenu: [
                 ...buildItems('today', 'previous', 'next'),
                 separator,
-                ...buildItems('calendarTab', 'tasksTab', 'logTab', 'notesTab', 'schoolTab')
+                ...buildItems('openCalendar', 'openTasks', 'openLog', 'openNotes', 'openSchool')
             ]
         },
         { role: 'windowMenu' },

@@ -44,7 +44,7 @@ function startApp() {
 
     const whenServing = app.whenReady().then(() => {
         serveWebExport();
-        const template = buildMenuTemplate(isMac, (command) => sendMessage('menu-command', command));
+        const template = buildMenuTemplate(isMac, (command) => sendMessage('command', command));
         Menu.setApplicationMenu(Menu.buildFromTemplate(template));
     });
     const showWindowWhenReady = (link?: string) => void whenServing.then(() => showWindow(link));

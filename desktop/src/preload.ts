@@ -1,9 +1,12 @@
 // A sandboxed preload script can require nothing but Electron, so every other import is a type.
 import { contextBridge, ipcRenderer, type IpcRendererEvent } from 'electron';
 
-import type { DesktopBridge } from '../../src/platform/desktop/DesktopBridge';
+import type { Command, COMMAND_EVENT_TYPE } from '../../protocol/commands';
+import type { DesktopBridge } from '../../protocol/desktop';
 
-export type Channel = 'menu-command' | 'link';
+export type Channel = 'command' | 'link';
+
+const commandEventType: typeof COMMAND_EVENT_TYPE = 'fernday:command';
 
 function subscribeToChannel<Message>(channel: Channel, listener: (message: Message) => void): () => void {
     // The event stays here, because its `sender` would give the page the whole of `ipcRenderer`.
@@ -12,9 +15,7 @@ function subscribeToChannel<Message>(channel: Channel, listener: (message: Messa
     return () => void ipcRenderer.off(channel, forwardMessage);
 }
 
-const bridge: DesktopBridge = {
-    subscribeToMenuCommands: (listener) => subscribeToChannel('menu-command', listener),
-    subscribeToLinks: (listener) => subscribeToChannel('link', listener)
-};
+subscribeToChannel('command', (detail: Command) => window.dispatchEvent(new CustomEvent(commandEventType, { detail })));
 
+const bridge: DesktopBridge = { subscribeToLinks: (listener) => subscribeToChannel('link', listener) };
 contextBridge.exposeInMainWorld('ferndayDesktop', bridge);

@@ -1,4 +1,4 @@
-import type { DesktopBridge } from './desktop/DesktopBridge';
+import type { DesktopBridge } from '@protocol/desktop';
 import type { Notifier } from './notifications/Notifier';
 import type { SystemReminderStore } from './reminders/ReminderStore';
 

@@ -1,4 +1,5 @@
-import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Note } from '@/schemas/notes/note';
 
@@ -78,6 +79,21 @@ describe('the Notes tab', () => {
 
         await screen.findByDisplayValue('Soup');
         expect(screen.getByLabelText('Search notes')).toBeOnTheScreen();
+    });
+
+    it('keeps the open note and its unsaved text when a rotation removes the second pane', async () => {
+        await renderApp({
+            path: '/notes',
+            windowSize: { width: 1180, height: 820 },
+            records: { note: [buildNote({ title: 'Soup' })] }
+        });
+        await pressButton(/^Soup/);
+        await enterText('Title', 'Lentil soup');
+
+        await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), width: 820, height: 1180 } }));
+
+        await screen.findByRole('button', { name: 'Back' });
+        expect(await screen.findByDisplayValue('Lentil soup')).toBeOnTheScreen();
     });
 
     it('restores a note from the trash', async () => {

@@ -21,7 +21,7 @@ export function NoteBrowser({ selection }: { selection: NoteSelection }) {
     const { t } = useTranslation();
     const [query, setQuery] = useState('');
     const terms = useSearchTerms(query);
-    const { notes, loadMore } = useFilteredNotes({ folderId, tag: selectedTag, terms });
+    const { items: notes, loadMore } = useFilteredNotes({ folderId, tag: selectedTag, terms });
     const usedTags = useTags(folderId);
     const folders = useChildFolders(folderId ?? null);
     const totalTrashedCount = useTrashedNoteCount();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -55,9 +56,7 @@ export function TrashedNoteRow({ note }: { note: NoteSummary }) {
                 label={t('notes.trash.restoreNote', { title })}
                 onPress={() => restoreNote(note.id)}
             />
-            <IconButton
-                icon="trash-2"
-                tone="danger"
+            <DeleteButton
                 label={t('notes.trash.deleteNote', { title })}
                 onPress={() => deleteNote(note.id)}
             />
@@ -66,6 +65,6 @@ export function TrashedNoteRow({ note }: { note: NoteSummary }) {
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.gap, paddingRight: spacing.small },
+    card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.small },
     texts: { flex: 1, gap: 2 }
 });

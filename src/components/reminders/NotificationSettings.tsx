@@ -8,7 +8,6 @@ import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TimeField } from '@/components/ui/TimeField';
 import { palette } from '@/constants/palette';
@@ -31,10 +30,9 @@ export function NotificationSettings() {
     const times = { morning: formatTime(MORNING_ALERT_TIME), evening: formatTime(EVENING_ALERT_TIME) };
     return (
         <>
-            <SectionTitle
-                title={t('reminders.notifications.title')}
-                detail={Platform.OS === 'web' ? t('reminders.notifications.whileOpen') : undefined}
-            />
+            {permission === 'granted' && Platform.OS === 'web' && (
+                <Notice text={t('reminders.notifications.whileOpen')} />
+            )}
             {permission === 'denied' && <PermissionNotice />}
             {permission === 'undetermined' && (
                 <Notice

@@ -7,7 +7,7 @@ import { SystemReminderNotice } from './SystemReminderNotice';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { IconButton } from '@/components/ui/IconButton';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { pickChangedFields } from '@/domain/records/pickChangedFields';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useScreenForm } from '@/hooks/ui/useScreenForm';
@@ -46,9 +46,7 @@ export function ReminderEditor({ initialDraft, reminder }: ReminderEditorProps) 
             title={reminder ? t('reminders.edit') : t('reminders.new')}
             actions={
                 reminder && (
-                    <IconButton
-                        icon="trash-2"
-                        tone="danger"
+                    <DeleteButton
                         label={t('reminders.delete')}
                         onPress={() => leaveAndRun(() => deleteReminder(reminder))}
                     />

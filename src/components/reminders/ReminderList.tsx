@@ -9,16 +9,31 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextButton } from '@/components/ui/TextButton';
 import { palette } from '@/constants/palette';
 import { getReminderSection, reminderSections } from '@/domain/reminders/describeReminder';
-import { usePagedReminders } from '@/hooks/reminders/usePagedReminders';
+import { usePagedQuery } from '@/hooks/records/usePagedQuery';
+import { listCompletedReminders, listOpenReminders } from '@/database/reminders/reminderRepository';
+import { allReminderTables } from '@/database/reminders/reminderTables';
 import { useToday } from '@/hooks/useClock';
+
+const OPEN_PAGE_SIZE = 50;
+const COMPLETED_PAGE_SIZE = 10;
 
 /** The reminders that have started, by due date, and the latest completed ones. */
 export function ReminderList() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
-    const { reminders: openReminders, loadMore: loadMoreOpen } = usePagedReminders('open');
-    const { reminders: completedReminders, loadMore: loadMoreCompleted } = usePagedReminders('completed');
+    const { items: openReminders, loadMore: loadMoreOpen } = usePagedQuery({
+        queryKey: ['openReminders', today],
+        tables: allReminderTables,
+        pageSize: OPEN_PAGE_SIZE,
+        query: (orm, limit) => listOpenReminders(orm, today, limit)
+    });
+    const { items: completedReminders, loadMore: loadMoreCompleted } = usePagedQuery({
+        queryKey: ['completedReminders'],
+        tables: allReminderTables,
+        pageSize: COMPLETED_PAGE_SIZE,
+        query: listCompletedReminders
+    });
     if (!openReminders || !completedReminders) {
         return null;
     }

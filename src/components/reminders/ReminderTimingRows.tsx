@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { RepeatRow } from '@/components/events/RepeatRow';
 import { RowCard } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
-import { FieldError } from '@/components/ui/FieldError';
+import { RowError } from '@/components/ui/RowError';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TimeField } from '@/components/ui/TimeField';
-import { spacing } from '@/constants/layout';
 import { suggestStartTime } from '@/domain/events/eventFields';
 import { changeDueDate, changeStartDate } from '@/domain/reminders/reminderDrafts';
 import { buildRuleAnchor } from '@/domain/reminders/reminderRecurrence';
@@ -63,11 +61,7 @@ export function ReminderTimingRows({ draft, dueDateError, onChange }: ReminderTi
                         onChange={(day) => onChange(changeDueDate(draft, day))}
                     />
                 </ListRow>
-                {dueDateError && (
-                    <View style={styles.error}>
-                        <FieldError message={dueDateError} />
-                    </View>
-                )}
+                <RowError message={dueDateError} />
             </RowCard>
             <RowCard>
                 <SwitchRow
@@ -99,5 +93,3 @@ export function ReminderTimingRows({ draft, dueDateError, onChange }: ReminderTi
         </>
     );
 }
-
-const styles = StyleSheet.create({ error: { paddingHorizontal: spacing.card, paddingBottom: spacing.small } });

@@ -70,7 +70,7 @@ export async function searchNotes(orm: Orm, { terms, limit, timeZone }: SearchQu
     return notes.map((note) => ({
         id: note.id,
         title: note.title,
-        text: [extractPlainText(note.excerpt, terms), ...note.tags].join(' #'),
+        text: [extractPlainText(note.excerpt, terms), ...note.tags.map((tag) => `#${tag}`)].join(' '),
         day: note.day ?? convertInstantToLocal(note.updatedAt, timeZone).day,
         path: `/notes/${note.id}`
     }));

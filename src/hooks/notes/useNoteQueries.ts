@@ -1,9 +1,6 @@
-import type { QueryKey } from '@tanstack/react-query';
-import { useState } from 'react';
-
+import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { useNotePreferences } from './useNotePreferences';
 
-import type { Orm } from '@/database/Database';
 import { type FolderSummary, listChildFolders, listFolders } from '@/database/notes/folderRepository';
 import { folderTable } from '@/database/notes/folderTable';
 import {
@@ -24,24 +21,18 @@ const PAGE_SIZE = 48;
 
 const tables = [noteTable];
 
-function usePagedNotes(queryKey: QueryKey, listPage: (orm: Orm, limit: number) => Promise<NoteSummary[]>) {
-    const [limit, setLimit] = useState(PAGE_SIZE);
-    const notes = useDatabaseQuery({
-        queryKey: [...queryKey, limit],
-        tables,
-        query: (orm) => listPage(orm, limit),
-        keepsPreviousResult: true
-    });
-    return { notes, loadMore: notes?.length === limit ? () => setLimit(limit + PAGE_SIZE) : undefined };
-}
-
 export function useFilteredNotes(filter: NoteFilter) {
     const { order } = useNotePreferences();
-    return usePagedNotes(['notes', filter, order], (orm, limit) => listNotes(orm, filter, order, limit));
+    return usePagedQuery({
+        queryKey: ['notes', filter, order],
+        tables,
+        pageSize: PAGE_SIZE,
+        query: (orm, limit) => listNotes(orm, filter, order, limit)
+    });
 }
 
 export function useTrashedNotes() {
-    return usePagedNotes(['trashedNotes'], listTrashedNotes);
+    return usePagedQuery({ queryKey: ['trashedNotes'], tables, pageSize: PAGE_SIZE, query: listTrashedNotes });
 }
 
 export function useHasNotes(folderId?: string): boolean | undefined {

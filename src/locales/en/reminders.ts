@@ -39,9 +39,8 @@ export const reminders = {
     accessPrompt: 'Fernday keeps reminders in Apple Reminders, so they match everywhere.',
     allow: 'Allow',
     notifications: {
-        title: 'Notifications',
         channel: 'Alerts',
-        whileOpen: 'While Fernday is open',
+        whileOpen: 'On a computer, notifications appear while Fernday is open.',
         accessPrompt: 'Notifications are not allowed yet.',
         promptTime: 'Prompt time',
         topics: {

@@ -1,4 +1,4 @@
-import type { DesktopBridge } from './DesktopBridge';
+import type { DesktopBridge } from '@protocol/desktop';
 
 declare global {
     var ferndayDesktop: DesktopBridge | undefined;

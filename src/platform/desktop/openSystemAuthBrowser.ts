@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/constants/time';
 
-import type { DesktopBridge } from './DesktopBridge';
+import type { DesktopBridge } from '@protocol/desktop';
 
 export const DESKTOP_AUTH_RETURN_URL = 'fernday://oauth-return';
 

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { TrashedNoteRow } from '@/components/notes/TrashedNoteRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { TextButton } from '@/components/ui/TextButton';
-import { sizes, spacing } from '@/constants/layout';
+import { ListColumn } from '@/components/ui/ListColumn';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { TRASH_RETENTION_DAYS } from '@/domain/notes/trash';
 import { useNoteActions } from '@/hooks/notes/useNoteActions';
 import { useTrashedNotes } from '@/hooks/notes/useNoteQueries';
@@ -17,7 +16,7 @@ export function TrashScreen() {
     const { t } = useTranslation();
     const requestConfirmation = useRequestConfirmation();
     const { emptyTrash } = useNoteActions();
-    const { notes, loadMore } = useTrashedNotes();
+    const { items: notes, loadMore } = useTrashedNotes();
 
     function confirmEmptyTrash() {
         requestConfirmation({
@@ -53,26 +52,24 @@ export function TrashScreen() {
                 />
             }
         >
-            <View style={styles.column}>
-                <FlashList
-                    data={notes}
-                    keyExtractor={(note) => note.id}
-                    renderItem={({ item }) => <TrashedNoteRow note={item} />}
-                    ListHeaderComponent={
+            <ScreenList
+                data={notes}
+                keyExtractor={(note) => note.id}
+                renderItem={({ item }) => (
+                    <ListColumn>
+                        <TrashedNoteRow note={item} />
+                    </ListColumn>
+                )}
+                ListHeaderComponent={
+                    <ListColumn>
                         <Notice
                             icon="clock"
                             text={t('notes.trash.hint', { count: TRASH_RETENTION_DAYS })}
                         />
-                    }
-                    onEndReached={loadMore}
-                    contentContainerStyle={styles.list}
-                />
-            </View>
+                    </ListColumn>
+                }
+                onEndReached={loadMore}
+            />
         </StackScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    column: { flex: 1, width: '100%', maxWidth: sizes.maxListWidth, alignSelf: 'center' },
-    list: { paddingHorizontal: spacing.gutter, paddingBottom: sizes.addButtonClearance }
-});

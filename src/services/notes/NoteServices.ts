@@ -5,7 +5,6 @@ import { logError } from '@/lib/logError';
 import { defaultInkPreferences, type InkPreferences, inkPreferencesSchema } from '@/schemas/ink/inkPreferences';
 import { type NotePreferences, notePreferencesSchema } from '@/schemas/notes/notePreferences';
 import type { AreaServices, CoreServices } from '@/services/CoreServices';
-import type { SyncServices } from '@/services/sync/SyncServices';
 import { loadPersistedStore } from '@/stores/loadPersistedStore';
 
 export interface NoteServices extends AreaServices {
@@ -27,7 +26,7 @@ function startTrashPurge({ database, clockStore }: CoreServices): () => void {
     });
 }
 
-export async function createNoteServices(core: CoreServices, sync: SyncServices): Promise<NoteServices> {
+export async function createNoteServices(core: CoreServices): Promise<NoteServices> {
     const { keyValueStore } = core.platform;
     const preferencesStore = await loadPersistedStore<NotePreferences>(keyValueStore, {
         key: 'notePreferences',

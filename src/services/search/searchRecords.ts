@@ -13,6 +13,7 @@ import { searchReminders } from '@/database/reminders/reminderRepository';
 import { allReminderTables } from '@/database/reminders/reminderTables';
 import { logSearchProviders } from '@/services/log/logSearchProviders';
 import { externalEventTable } from '@/database/externalCalendars/externalTables';
+import { schoolSearchProviders } from '@/services/school/schoolSearchProviders';
 import { taskTable } from '@/database/tasks/taskTable';
 import { type SearchKind, searchKinds, type SearchResult } from '@/domain/search/SearchResult';
 import { extractSnippet } from '@/domain/search/highlightMatches';
@@ -24,7 +25,8 @@ const providers: SearchProvider[] = [
     { kind: 'diary', tables: [diaryEntryTable], listResults: searchDiaryEntries },
     { kind: 'page', tables: [dayPageTable], listResults: searchDayPages },
     { kind: 'reminder', tables: allReminderTables, listResults: searchReminders },
-    ...logSearchProviders
+    ...logSearchProviders,
+    ...schoolSearchProviders
 ];
 
 export const searchedTables = providers.flatMap((provider) => provider.tables);

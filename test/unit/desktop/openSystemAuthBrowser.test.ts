@@ -9,10 +9,7 @@ afterEach(() => jest.useRealTimers());
 
 function startSession() {
     const subscribeToLinks = jest.fn<() => void, [(url: string) => void]>(() => jest.fn());
-    const result = openSystemAuthBrowser(
-        { subscribeToLinks, subscribeToMenuCommands: jest.fn() },
-        'https://example.com/auth'
-    );
+    const result = openSystemAuthBrowser({ subscribeToLinks }, 'https://example.com/auth');
     return { result, sendLink: (url: string) => subscribeToLinks.mock.lastCall?.[0](url) };
 }
 

@@ -69,11 +69,14 @@ describe('what is scheduled', () => {
 
     it('is the evening before an assignment that is not done', async () => {
         const period = buildPeriod({ subject: 'Calculus' });
-        const fields = { periodId: period.id, title: 'Problem set', due: '2027-01-18' };
+        const fields = { title: 'Problem set', due: '2027-01-18' };
 
         const { describePending } = await launchApp({
             period: [period],
-            assignment: [buildAssignment(fields), buildAssignment({ ...fields, title: 'Essay', done: true })]
+            assignment: [
+                buildAssignment(period, fields),
+                buildAssignment(period, { ...fields, title: 'Essay', done: true })
+            ]
         });
 
         expect(describePending()).toEqual(['2027-01-17T18:00Z Problem set: Due tomorrow · Calculus']);
@@ -84,7 +87,7 @@ describe('what is scheduled', () => {
 
         const { describePending } = await launchApp({
             exam: [exam],
-            examPaper: [buildExamPaper({ examId: exam.id, subject: 'Physics', start: '2027-01-26T13:30' })]
+            examPaper: [{ ...buildExamPaper(exam, '2027-01-26T13:30'), subject: 'Physics' }]
         });
 
         expect(describePending()).toEqual([

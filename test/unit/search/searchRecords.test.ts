@@ -1,14 +1,20 @@
+import type { Database } from '@/database/Database';
+import { storeCachedEvents } from '@/database/externalCalendars/externalEventRepository';
 import { parseSearchTerms } from '@/domain/search/normalizeSearchText';
 import { buildEmptyDayPage } from '@/schemas/calendar/dayPage';
 import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
 import { searchRecords } from '@/services/search/searchRecords';
 
 import { buildEvent, buildTask } from '../../support/builders';
+import { buildExternalEvent } from '../../support/createFakeCalendarSource';
 import { buildNote } from '../../support/noteBuilders';
 import { openTestDatabase, type TestRecords } from '../../support/openTestDatabase';
 
 async function runSearch(records: TestRecords, text: string) {
-    const database = await openTestDatabase(records);
+    return searchDatabase(await openTestDatabase(records), text);
+}
+
+function searchDatabase(database: Database, text: string) {
     const query = { terms: parseSearchTerms(text), limit: 2, today: '2027-01-14', timeZone: 'Europe/London' };
     return database.runQuery((orm) => searchRecords(orm, query));
 }
@@ -82,4 +88,22 @@ it('cuts the snippet of a long note around the match, without markup', async () 
     expect(await runSearch({ note: [buildNote({ body })] }, 'passport')).toMatchObject([
         { results: [{ text: '…words here Bring the passport too' }] }
     ]);
+});
+
+it('lists a series that both the device and Google hold once, at its nearest occurrence', async () => {
+    const database = await openTestDatabase();
+    const occurrences = ['2027-01-01', '2027-01-15', '2027-01-29'].map((day) =>
+        buildExternalEvent({
+            title: 'Choir',
+            seriesId: 'choir',
+            externalId: day,
+            start: `${day}T18:00:00.000Z`,
+            end: `${day}T19:00:00.000Z`
+        })
+    );
+    for (const calendarId of ['deviceCloud:home', 'google:home']) {
+        await database.runTransaction((transaction) => storeCachedEvents(transaction, calendarId, occurrences));
+    }
+
+    expect(await searchDatabase(database, 'choir')).toMatchObject([{ results: [{ day: '2027-01-15' }] }]);
 });
