@@ -1,6 +1,3 @@
-import { distributeOverDays, type SeedContext, type Seeder } from './Seeder';
-import { sampleSketch } from './sampleInk';
-
 import { saveRecords } from '@/database/records/recordWrites';
 import { addDays } from '@/domain/dates/days';
 import { encodeInkFile } from '@/domain/ink/inkFile';
@@ -10,6 +7,9 @@ import type { Day } from '@/schemas/fields';
 import type { Stroke } from '@/schemas/ink/inkDocument';
 import type { Note } from '@/schemas/notes/note';
 import { buildEmptyNote } from '@/schemas/notes/noteParams';
+
+import { distributeOverDays, type SeedContext, type Seeder } from './Seeder';
+import { sampleSketch } from './sampleInk';
 
 const TEN_YEAR_NOTE_COUNT = 10_000;
 const GENERATED_BODY_LENGTH = 1000;

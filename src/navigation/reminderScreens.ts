@@ -1,8 +1,8 @@
-import { editorOptions } from './screenOptions';
-
 import { EditReminderScreen } from '@/screens/reminders/EditReminderScreen';
 import { NewReminderScreen } from '@/screens/reminders/NewReminderScreen';
 import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
+
+import { editorOptions } from './screenOptions';
 
 export const reminderScreens = {
     Reminders: { screen: RemindersScreen, linking: 'reminders' },

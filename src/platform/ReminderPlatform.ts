@@ -1,4 +1,5 @@
 import type { DesktopBridge } from '@protocol/desktop';
+
 import type { Notifier } from './notifications/Notifier';
 import type { SystemReminderStore } from './reminders/ReminderStore';
 

@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 
 import { findRecord } from '@/database/records/recordReads';

@@ -1,5 +1,5 @@
-import { Dimensions } from 'react-native';
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { Note } from '@/schemas/notes/note';
 

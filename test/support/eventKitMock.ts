@@ -1,6 +1,7 @@
 // Replaces expo-calendar's reminder functions with a model of EventKit, written from the library's iOS source.
-import omitBy from 'lodash/omitBy';
 import { randomUUID } from 'node:crypto';
+
+import omitBy from 'lodash/omitBy';
 
 import { DAY_MS, DAYS_PER_WEEK } from '@/constants/time';
 import type { PermissionStatus } from '@/platform/reminders/PermissionStatus';

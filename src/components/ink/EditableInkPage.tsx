@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { InkPage } from './InkPage';
-import { InkToolbar } from './InkToolbar';
-
 import { RowCard } from '@/components/ui/Card';
 import { Overlay } from '@/components/ui/overlays/Overlay';
 import { breakpoints, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { InkTool } from '@/schemas/ink/inkPreferences';
 import type { InkEditor } from '@/services/ink/InkEditor';
+
+import { InkPage } from './InkPage';
+import { InkToolbar } from './InkToolbar';
 
 /** The toolbar and the page, in a card or over the whole screen. */
 export function EditableInkPage({ editor }: { editor: InkEditor }) {

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { InkSummaryCard } from './InkSummaryCard';
-
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { deleteRecords } from '@/database/records/recordWrites';
@@ -13,6 +11,8 @@ import type { InkConflict } from '@/schemas/ink/inkConflict';
 import type { InkEditor } from '@/services/ink/InkEditor';
 import { readInkDocument } from '@/services/ink/inkStorage';
 import { mergeInkConflict } from '@/services/ink/mergeInkConflict';
+
+import { InkSummaryCard } from './InkSummaryCard';
 
 export function InkConflictCard({ conflict, editor }: { conflict: InkConflict; editor: InkEditor }) {
     const { t } = useTranslation();

@@ -6,8 +6,6 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { InkInputLayer } from './InkInputLayer';
-
 import { groupStrokes } from '@/domain/ink/groupStrokes';
 import { ERASER_RADIUS } from '@/domain/ink/strokeEdits';
 import { useInkInput } from '@/hooks/ink/useInkInput';
@@ -18,6 +16,8 @@ import { PAGE_HEIGHT, PAGE_WIDTH, type Stroke } from '@/schemas/ink/inkDocument'
 import type { InkTool } from '@/schemas/ink/inkPreferences';
 import type { InkEditor } from '@/services/ink/InkEditor';
 import { getBatchPicture, recordStrokes } from '@/services/ink/inkRendering';
+
+import { InkInputLayer } from './InkInputLayer';
 
 const RULED_LINE_COUNT = 21;
 

@@ -2,11 +2,6 @@ import { Skia } from '@shopify/react-native-skia';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { EditableInkPage } from './EditableInkPage';
-import { InkConflictCard } from './InkConflictCard';
-import { InkPage } from './InkPage';
-import { InkSummaryCard } from './InkSummaryCard';
-
 import { AutosaveStatus } from '@/components/ui/AutosaveStatus';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
@@ -17,6 +12,11 @@ import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import type { DayPage } from '@/schemas/calendar/dayPage';
 import type { InkConflict } from '@/schemas/ink/inkConflict';
 import { createThumbnailRenderer } from '@/services/ink/createThumbnailRenderer';
+
+import { EditableInkPage } from './EditableInkPage';
+import { InkConflictCard } from './InkConflictCard';
+import { InkPage } from './InkPage';
+import { InkSummaryCard } from './InkSummaryCard';
 
 const renderThumbnail = createThumbnailRenderer(Skia);
 

@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BrushPicker } from './BrushPicker';
-import { InkOptionsSheet } from './InkOptionsSheet';
-
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/layout';
@@ -13,6 +10,9 @@ import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useLayout } from '@/hooks/ui/useLayout';
 import { type InkTool, inkTools } from '@/schemas/ink/inkPreferences';
 import type { InkEditor } from '@/services/ink/InkEditor';
+
+import { BrushPicker } from './BrushPicker';
+import { InkOptionsSheet } from './InkOptionsSheet';
 
 const toolIcons: Record<InkTool, IconName> = { pen: 'edit-3', highlighter: 'marker', eraser: 'eraser' };
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NoteTile } from './NoteTile';
-
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { spacing } from '@/constants/layout';
 import { useNotesOfDay } from '@/hooks/notes/useNoteQueries';
 import type { Day } from '@/schemas/fields';
+
+import { NoteTile } from './NoteTile';
 
 export function DayNotes({ day }: { day: Day }) {
     const { t } = useTranslation();

@@ -3,9 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NoteGrid } from './NoteGrid';
-import { FolderRows } from './folders/FolderRows';
-
 import { SearchField } from '@/components/search/SearchField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -14,6 +11,9 @@ import { spacing } from '@/constants/layout';
 import { useChildFolders, useFilteredNotes, useTags, useTrashedNoteCount } from '@/hooks/notes/useNoteQueries';
 import type { NoteSelection } from '@/hooks/notes/useNoteSelection';
 import { useSearchTerms } from '@/hooks/search/useSearchTerms';
+
+import { NoteGrid } from './NoteGrid';
+import { FolderRows } from './folders/FolderRows';
 
 /** The search field, tags, child folders and notes of one folder. The root lists the notes of every folder. */
 export function NoteBrowser({ selection }: { selection: NoteSelection }) {

@@ -5,10 +5,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { NoteMenuSheet } from './NoteMenuSheet';
-import { NoteOrderTitle } from './NoteOrderTitle';
-import { NoteTile } from './NoteTile';
-
 import { KeyboardAwareListScroller } from '@/components/ui/KeyboardAwareListScroller';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { sizes, spacing } from '@/constants/layout';
@@ -17,6 +13,10 @@ import { useNotePreferences } from '@/hooks/notes/useNotePreferences';
 import type { NoteSelection } from '@/hooks/notes/useNoteSelection';
 import { useHaptics } from '@/hooks/ui/useHaptics';
 import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
+
+import { NoteMenuSheet } from './NoteMenuSheet';
+import { NoteOrderTitle } from './NoteOrderTitle';
+import { NoteTile } from './NoteTile';
 
 const PREFERRED_COLUMN_WIDTH = 210;
 

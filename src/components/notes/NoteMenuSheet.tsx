@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FolderPickerSheet } from './folders/FolderPickerSheet';
-
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { NoteSummary } from '@/database/notes/noteRepository';
 import { useNoteActions } from '@/hooks/notes/useNoteActions';
+
+import { FolderPickerSheet } from './folders/FolderPickerSheet';
 
 /** The actions of a note in a list. The open note offers the same ones as buttons. */
 export function NoteMenuSheet({ note, onClose }: { note: NoteSummary; onClose: () => void }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { NoteDetail } from './detail/NoteDetail';
-
 import { DetailPane } from '@/components/ui/DetailPane';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { NoteSelection } from '@/hooks/notes/useNoteSelection';
+
+import { NoteDetail } from './detail/NoteDetail';
 
 /** The second pane beside a list of notes. */
 export function NotePane({ selection: { noteParams, closeNote } }: { selection: NoteSelection }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReminderGroup } from './ReminderGroup';
-
 import { listRemindersOfDay } from '@/database/reminders/reminderRepository';
 import { allReminderTables } from '@/database/reminders/reminderTables';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import type { Day } from '@/schemas/fields';
+
+import { ReminderGroup } from './ReminderGroup';
 
 export function DayReminders({ day }: { day: Day }) {
     const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ReminderTimingRows } from './ReminderTimingRows';
-import { SystemReminderNotice } from './SystemReminderNotice';
-
 import { Button } from '@/components/ui/Button';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { DeleteButton } from '@/components/ui/DeleteButton';
 import { pickChangedFields } from '@/domain/records/pickChangedFields';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useScreenForm } from '@/hooks/ui/useScreenForm';
 import { type Reminder, type ReminderDraft, reminderDraftSchema } from '@/schemas/reminders/reminder';
+
+import { ReminderTimingRows } from './ReminderTimingRows';
+import { SystemReminderNotice } from './SystemReminderNotice';
 
 interface ReminderEditorProps {
     initialDraft: ReminderDraft;

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ReminderGroup } from './ReminderGroup';
-import { SystemReminderNotice } from './SystemReminderNotice';
-
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextButton } from '@/components/ui/TextButton';
 import { palette } from '@/constants/palette';
-import { getReminderSection, reminderSections } from '@/domain/reminders/describeReminder';
-import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { listCompletedReminders, listOpenReminders } from '@/database/reminders/reminderRepository';
 import { allReminderTables } from '@/database/reminders/reminderTables';
+import { getReminderSection, reminderSections } from '@/domain/reminders/describeReminder';
+import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { useToday } from '@/hooks/useClock';
+
+import { ReminderGroup } from './ReminderGroup';
+import { SystemReminderNotice } from './SystemReminderNotice';
 
 const OPEN_PAGE_SIZE = 50;
 const COMPLETED_PAGE_SIZE = 10;

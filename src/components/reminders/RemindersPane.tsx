@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ReminderList } from './ReminderList';
-
 import { DetailPane } from '@/components/ui/DetailPane';
 import { IconButton } from '@/components/ui/IconButton';
+
+import { ReminderList } from './ReminderList';
 
 /** The reminders beside the tasks, on a wide screen. */
 export function RemindersPane() {

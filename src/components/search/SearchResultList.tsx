@@ -2,8 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchResultRow } from './SearchResultRow';
-
 import { EmptyState } from '@/components/ui/EmptyState';
 import { KeyboardAwareListScroller } from '@/components/ui/KeyboardAwareListScroller';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -11,6 +9,8 @@ import { TextButton } from '@/components/ui/TextButton';
 import { sizes, spacing } from '@/constants/layout';
 import type { SearchKind } from '@/domain/search/SearchResult';
 import { useSearchGroups } from '@/hooks/search/useSearchGroups';
+
+import { SearchResultRow } from './SearchResultRow';
 
 interface SearchResultListProps {
     terms: string[];

@@ -2,9 +2,6 @@ import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { HighlightedText } from './HighlightedText';
-import { searchKindViews } from './searchKindViews';
-
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,6 +10,9 @@ import { formatLongDay, formatRelativeDay } from '@/domain/dates/dateLabels';
 import type { SearchKind, SearchResult } from '@/domain/search/SearchResult';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useToday } from '@/hooks/useClock';
+
+import { HighlightedText } from './HighlightedText';
+import { searchKindViews } from './searchKindViews';
 
 interface SearchResultRowProps {
     kind: SearchKind;

@@ -1,8 +1,8 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { inkConflictSchema } from '@/schemas/ink/inkConflict';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const inkConflictTable = sqliteTable('ink_conflicts', {
     id: text('id').primaryKey(),

@@ -1,11 +1,11 @@
+import { convertEpochToInstant } from '@/domain/dates/timeZones';
+import type { ConflictOrigin, Note } from '@/schemas/notes/note';
+
 import type { Orm, Transaction } from '../Database';
 import { findRecord } from '../records/recordReads';
 import { deleteRecords, updateRecord } from '../records/recordWrites';
 
 import { trashNote } from './noteRepository';
-
-import { convertEpochToInstant } from '@/domain/dates/timeZones';
-import type { ConflictOrigin, Note } from '@/schemas/notes/note';
 
 /** Which text to keep. `both` turns the copy into an ordinary note. */
 export type ConflictChoice = 'origin' | 'copy' | 'both';

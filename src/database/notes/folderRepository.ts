@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 
+import { flattenFolderTree, type FolderNode, isInSubtree } from '@/domain/notes/folderTree';
+
 import type { Orm, Transaction } from '../Database';
 import { deleteRecords, saveRecords, updateRecord } from '../records/recordWrites';
 
 import { folderTable } from './folderTable';
 import { countNotesByFolder } from './noteRepository';
 import { noteTable } from './noteTable';
-
-import { flattenFolderTree, type FolderNode, isInSubtree } from '@/domain/notes/folderTree';
 
 export async function listFolders(orm: Orm): Promise<FolderNode[]> {
     return flattenFolderTree(await orm.select().from(folderTable));

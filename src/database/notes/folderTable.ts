@@ -1,8 +1,8 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { folderSchema } from '@/schemas/notes/folder';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const folderTable = sqliteTable('folders', {
     id: text('id').primaryKey(),

@@ -1,14 +1,6 @@
 import { and, between, count, desc, eq, getTableColumns, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import orderBy from 'lodash/orderBy';
 
-import type { Orm, Transaction } from '../Database';
-import { findRecord } from '../records/recordReads';
-import { deleteRecords, updateRecord } from '../records/recordWrites';
-import type { SearchQuery } from '../search/SearchQuery';
-import { matchSearchTerms } from '../search/matchSearchTerms';
-
-import { noteTable } from './noteTable';
-
 import { DAY_MS } from '@/constants/time';
 import type { DayRange } from '@/domain/dates/days';
 import { convertEpochToInstant, convertInstantToLocal } from '@/domain/dates/timeZones';
@@ -18,6 +10,14 @@ import type { SearchResult } from '@/domain/search/SearchResult';
 import type { Day } from '@/schemas/fields';
 import type { Note } from '@/schemas/notes/note';
 import type { NoteOrder } from '@/schemas/notes/notePreferences';
+
+import type { Orm, Transaction } from '../Database';
+import { findRecord } from '../records/recordReads';
+import { deleteRecords, updateRecord } from '../records/recordWrites';
+import type { SearchQuery } from '../search/SearchQuery';
+import { matchSearchTerms } from '../search/matchSearchTerms';
+
+import { noteTable } from './noteTable';
 
 /** A note as lists show it. `excerpt` is the start of the body, or all of it when the list is searched. */
 export type NoteSummary = Omit<Note, 'body'> & { excerpt: string };

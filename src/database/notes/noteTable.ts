@@ -1,9 +1,9 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import { type ConflictOrigin, noteSchema } from '@/schemas/notes/note';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const noteTable = sqliteTable('notes', {
     id: text('id').primaryKey(),

@@ -1,12 +1,12 @@
 import { and, eq, gte, inArray, ne } from 'drizzle-orm';
 
+import type { LocalEvent } from '@/schemas/events/event';
+import type { Day } from '@/schemas/fields';
+
 import type { Orm } from '../Database';
 import { listDiaryMarkers } from '../diary/diaryEntryRepository';
 import { eventTable } from '../events/eventTable';
 import { logEntryTable } from '../log/logEntryTable';
-
-import type { LocalEvent } from '@/schemas/events/event';
-import type { Day } from '@/schemas/fields';
 
 /** Returns the events and series that have an alert and do not end before `fromTime`, in epoch milliseconds. */
 export function listEventsWithAlerts(orm: Orm, fromTime: number): Promise<LocalEvent[]> {

@@ -13,6 +13,11 @@ import {
     sql
 } from 'drizzle-orm';
 
+import type { SearchResult } from '@/domain/search/SearchResult';
+import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
+import type { Day } from '@/schemas/fields';
+import type { LocalReminder, Reminder } from '@/schemas/reminders/reminder';
+
 import type { Orm, Transaction } from '../Database';
 import type { SearchQuery } from '../search/SearchQuery';
 import { matchSearchTerms } from '../search/matchSearchTerms';
@@ -20,11 +25,6 @@ import { orderByDistance } from '../search/searchRepository';
 import { upsertRows } from '../upsertRows';
 
 import { allRemindersView, reminderTable, systemReminderCacheTable } from './reminderTables';
-
-import type { SearchResult } from '@/domain/search/SearchResult';
-import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
-import type { Day } from '@/schemas/fields';
-import type { LocalReminder, Reminder } from '@/schemas/reminders/reminder';
 
 const { searchText, ...reminderColumns } = getViewSelectedFields(allRemindersView);
 const { systemId, title, startDate, dueDate, time, done } = reminderColumns;

@@ -1,9 +1,9 @@
+import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
+import { localReminderSchema } from '@/schemas/reminders/reminder';
+
 import { defineSyncedTable } from '../records/SyncedTable';
 
 import { reminderTable } from './reminderTables';
-
-import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
-import { localReminderSchema } from '@/schemas/reminders/reminder';
 
 export const reminderSyncedTables = {
     reminder: defineSyncedTable({

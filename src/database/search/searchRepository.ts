@@ -1,21 +1,21 @@
 import { desc, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import { encodeWallTime } from '@/domain/dates/timeZones';
+import type { CachedEvent } from '@/domain/externalCalendars/applyPendingWrite';
+import type { SearchResult } from '@/domain/search/SearchResult';
+import type { LocalEvent } from '@/schemas/events/event';
+import type { Day } from '@/schemas/fields';
+
 import type { Orm } from '../Database';
 import { dayPageTable } from '../calendar/dayPageTable';
 import { diaryEntryTable } from '../diary/diaryEntryTable';
 import { eventTable } from '../events/eventTable';
 import { externalEventTable } from '../externalCalendars/externalTables';
-import type { CachedEvent } from '@/domain/externalCalendars/applyPendingWrite';
 import { taskTable } from '../tasks/taskTable';
 
 import type { SearchQuery } from './SearchQuery';
 import { matchSearchTerms } from './matchSearchTerms';
-
-import { encodeWallTime } from '@/domain/dates/timeZones';
-import type { LocalEvent } from '@/schemas/events/event';
-import type { SearchResult } from '@/domain/search/SearchResult';
-import type { Day } from '@/schemas/fields';
 
 /** A sort key for a column of days or instants that puts the values nearest to `today` first. */
 export function orderByDistance(column: SQLiteColumn, today: Day): SQL {

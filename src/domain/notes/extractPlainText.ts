@@ -1,6 +1,6 @@
-import { getBlockText, type MarkdownBlock, parseMarkdown } from './parseMarkdown';
-
 import { findFirstMatch } from '@/domain/search/highlightMatches';
+
+import { getBlockText, type MarkdownBlock, parseMarkdown } from './parseMarkdown';
 
 /** The number of source characters that fill any preview. */
 export const EXCERPT_LENGTH = 400;

@@ -1,7 +1,5 @@
 import max from 'lodash/max';
 
-import { listDueDates } from './reminderRecurrence';
-
 import { MINUTE_MS, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/constants/time';
 import { formatRelativeDay, formatTime } from '@/domain/dates/dateLabels';
 import { addDays, type DayRange } from '@/domain/dates/days';
@@ -20,6 +18,8 @@ import type { Day, Time } from '@/schemas/fields';
 import type { LocalReminder } from '@/schemas/reminders/reminder';
 import type { ExamWithPapers } from '@/schemas/school/exam';
 import type { ClockFormat } from '@/schemas/settings/settings';
+
+import { listDueDates } from './reminderRecurrence';
 
 /** When a reminder without a time alerts. */
 export const MORNING_ALERT_TIME = '09:00';

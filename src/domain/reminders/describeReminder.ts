@@ -1,11 +1,11 @@
-import { buildRuleAnchor } from './reminderRecurrence';
-
 import { formatRelativeDay, formatTime } from '@/domain/dates/dateLabels';
 import { describeRule } from '@/domain/events/recurrence/describeRule';
 import { joinDetails } from '@/lib/joinDetails';
 import type { Day } from '@/schemas/fields';
 import type { Reminder } from '@/schemas/reminders/reminder';
 import type { ClockFormat } from '@/schemas/settings/settings';
+
+import { buildRuleAnchor } from './reminderRecurrence';
 
 export const reminderSections = ['overdue', 'today', 'upcoming', 'undated'] as const;
 

@@ -1,8 +1,8 @@
-import { buildRuleAnchor } from './reminderRecurrence';
-
 import { reanchorRule } from '@/domain/events/recurrence/repeatPattern';
 import type { Day } from '@/schemas/fields';
 import type { ReminderDraft, ReminderPrefill } from '@/schemas/reminders/reminder';
+
+import { buildRuleAnchor } from './reminderRecurrence';
 
 export function buildReminderDraft(prefill: ReminderPrefill, today: Day): ReminderDraft {
     const { title = '', startDate = today, dueDate = startDate, time = null } = prefill;

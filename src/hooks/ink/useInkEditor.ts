@@ -1,4 +1,3 @@
-import { MAX_MEDIA_BYTES } from '@protocol/media';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import type { Day } from '@/schemas/fields';
 import { createInkEditor, type InkEditor } from '@/services/ink/InkEditor';
 import type { RenderThumbnail } from '@/services/ink/inkStorage';
 import { MediaTooLargeError } from '@/services/sync/media/MediaLibrary';
+import { MAX_MEDIA_BYTES } from '@protocol/media';
 
 /** Edits the ink of `day`, saving after a pause, on leaving the foreground and on unmount. `day` is read once. */
 export function useInkEditor(day: Day, renderThumbnail: RenderThumbnail): InkEditor {

@@ -3,13 +3,13 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
-import { useInkPreferences } from './useInkPreferences';
-
 import { getBrush } from '@/domain/ink/getBrush';
 import { eraseStrokes, type PagePoint } from '@/domain/ink/strokeEdits';
 import { MAX_PRESSURE, type Stroke } from '@/schemas/ink/inkDocument';
 import type { InkTool } from '@/schemas/ink/inkPreferences';
 import type { InkEditor } from '@/services/ink/InkEditor';
+
+import { useInkPreferences } from './useInkPreferences';
 
 /** In page units. Closer samples are sensor noise. */
 const MIN_POINT_DISTANCE = 14;

@@ -1,6 +1,3 @@
-import { usePagedQuery } from '@/hooks/records/usePagedQuery';
-import { useNotePreferences } from './useNotePreferences';
-
 import { type FolderSummary, listChildFolders, listFolders } from '@/database/notes/folderRepository';
 import { folderTable } from '@/database/notes/folderTable';
 import {
@@ -15,7 +12,10 @@ import {
 import { noteTable } from '@/database/notes/noteTable';
 import type { FolderNode } from '@/domain/notes/folderTree';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import type { Day } from '@/schemas/fields';
+
+import { useNotePreferences } from './useNotePreferences';
 
 const PAGE_SIZE = 48;
 

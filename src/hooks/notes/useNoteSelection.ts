@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useHasNotes } from './useNoteQueries';
-
 import { useLayout } from '@/hooks/ui/useLayout';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { NoteParams } from '@/schemas/notes/noteParams';
+
+import { useHasNotes } from './useNoteQueries';
 
 /** The selected tag and note of a list of notes. A note opens in the second pane if there is one, else as a screen. */
 export function useNoteSelection(folderId?: string) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useReminderItemBuilder } from './useReminderItemBuilder';
-
 import { listCurrentReminders } from '@/database/reminders/reminderRepository';
 import { allReminderTables } from '@/database/reminders/reminderTables';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import type { DueItem } from '@/hooks/tasks/DueItem';
 import { useToday } from '@/hooks/useClock';
+
+import { useReminderItemBuilder } from './useReminderItemBuilder';
 
 /** Returns the reminders that the Tasks tab lists under Today or Overdue. */
 export function useReminderDueItems(): DueItem[] {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useReminderActions } from './useReminderActions';
-
 import { palette } from '@/constants/palette';
 import { describeReminder } from '@/domain/reminders/describeReminder';
 import { useSetting } from '@/hooks/settings/useSetting';
 import type { DueItem } from '@/hooks/tasks/DueItem';
 import { useToday } from '@/hooks/useClock';
 import type { Reminder } from '@/schemas/reminders/reminder';
+
+import { useReminderActions } from './useReminderActions';
 
 /** Returns a function that turns a reminder into a row of a checklist. */
 export function useReminderItemBuilder(): (reminder: Reminder) => DueItem {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useReminderActions } from './useReminderActions';
-
 import { buildReminderDraft } from '@/domain/reminders/reminderDrafts';
 import type { QuickAddEntry, QuickAddTarget } from '@/hooks/calendar/QuickAddTarget';
 import type { ReminderPrefill } from '@/schemas/reminders/reminder';
+
+import { useReminderActions } from './useReminderActions';
 
 /** A range of days gives the start and due dates. A time belongs to the first day. */
 function convertEntry({ title, startDay, startTime, endDay = startDay }: QuickAddEntry): ReminderPrefill {

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@/constants/time';
-
 import type { DesktopBridge } from '@protocol/desktop';
 
 export const DESKTOP_AUTH_RETURN_URL = 'fernday://oauth-return';

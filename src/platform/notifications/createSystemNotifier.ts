@@ -1,11 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { i18n } from '@/lib/i18n';
+
 import { convertPermissionResponse } from '../reminders/PermissionStatus';
 
 import type { Notifier } from './Notifier';
-
-import { i18n } from '@/lib/i18n';
 
 const CHANNEL_ID = 'alerts';
 

@@ -1,6 +1,6 @@
-import type { LocalNotification, Notifier } from './Notifier';
-
 import { MINUTE_MS } from '@/constants/time';
+
+import type { LocalNotification, Notifier } from './Notifier';
 
 const statuses = { default: 'undetermined', granted: 'granted', denied: 'denied' } as const;
 

@@ -1,7 +1,7 @@
-import type { PermissionGate } from './PermissionStatus';
-
 import type { Day } from '@/schemas/fields';
 import type { Reminder, ReminderDraft } from '@/schemas/reminders/reminder';
+
+import type { PermissionGate } from './PermissionStatus';
 
 export type ReminderChanges = Partial<ReminderDraft & { done: false }>;
 

@@ -9,12 +9,12 @@ import {
 // Only the legacy function can create a reminder in the user's default list.
 import { createReminderAsync } from 'expo-calendar/legacy';
 
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
+import type { Clock } from '@/platform/clock/Clock';
+
 import { convertPermissionResponse } from './PermissionStatus';
 import type { SystemReminderStore } from './ReminderStore';
 import { convertChangesToEventKit, convertFromEventKit, type EventKitDetails } from './eventKitReminders';
-
-import { DAY_MS, MINUTE_MS } from '@/constants/time';
-import type { Clock } from '@/platform/clock/Clock';
 
 const COMPLETED_HISTORY_MS = 30 * DAY_MS;
 

@@ -1,10 +1,10 @@
 import type { Alarm, ExpoCalendarReminder, ModifiableReminderProperties } from 'expo-calendar';
 
-import type { ReminderChanges } from './ReminderStore';
-import { convertFromEventKitRule, convertToEventKitRule } from './eventKitRules';
-
 import { convertEpochToLocal, convertLocalToInstant } from '@/domain/dates/timeZones';
 import type { Reminder } from '@/schemas/reminders/reminder';
+
+import type { ReminderChanges } from './ReminderStore';
+import { convertFromEventKitRule, convertToEventKitRule } from './eventKitRules';
 
 const MIDNIGHT = '00:00';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { papers } from './inkDocument';
-
 import { palette } from '@/constants/palette';
 import { colorSchema } from '@/schemas/fields';
+
+import { papers } from './inkDocument';
 
 export const inkTools = ['pen', 'highlighter', 'eraser'] as const;
 export type InkTool = (typeof inkTools)[number];

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Note } from './note';
-
 import { daySchema, idSchema, nameSchema } from '@/schemas/fields';
+
+import type { Note } from './note';
 
 /** The route parameters that open a note. They can come from a link, so invalid optional ones are dropped. */
 export const noteParamsSchema = z.object({

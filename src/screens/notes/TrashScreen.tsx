@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { TrashedNoteRow } from '@/components/notes/TrashedNoteRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListColumn } from '@/components/ui/ListColumn';
 import { Notice } from '@/components/ui/Notice';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { TextButton } from '@/components/ui/TextButton';
-import { ListColumn } from '@/components/ui/ListColumn';
-import { ScreenList } from '@/components/ui/ScreenList';
 import { TRASH_RETENTION_DAYS } from '@/domain/notes/trash';
 import { useNoteActions } from '@/hooks/notes/useNoteActions';
 import { useTrashedNotes } from '@/hooks/notes/useNoteQueries';

@@ -2,8 +2,6 @@ import { Mutex } from 'async-mutex';
 import debounce from 'lodash/debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type InkFileProblem, readInkDocument, type RenderThumbnail, writeInkFiles } from './inkStorage';
-
 import type { Database } from '@/database/Database';
 import { dayPageTable } from '@/database/calendar/dayPageTable';
 import { findRecord } from '@/database/records/recordReads';
@@ -14,6 +12,8 @@ import type { Day } from '@/schemas/fields';
 import type { InkDocument, Paper } from '@/schemas/ink/inkDocument';
 import type { SaveStatus } from '@/services/records/RecordEditor';
 import type { MediaLibrary } from '@/services/sync/media/MediaLibrary';
+
+import { type InkFileProblem, readInkDocument, type RenderThumbnail, writeInkFiles } from './inkStorage';
 
 /** Each save writes and uploads the whole page, so it waits for a pause longer than the one between words. */
 const SAVE_DELAY_MS = 1200;

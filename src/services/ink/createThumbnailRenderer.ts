@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { getBatchPicture, recordStrokes, type SkiaApi } from './inkRendering';
-import type { RenderThumbnail } from './inkStorage';
-
 import { lightTheme } from '@/constants/theme';
 import { groupStrokes } from '@/domain/ink/groupStrokes';
 import { PAGE_HEIGHT, PAGE_WIDTH, type Stroke } from '@/schemas/ink/inkDocument';
+
+import { getBatchPicture, recordStrokes, type SkiaApi } from './inkRendering';
+import type { RenderThumbnail } from './inkStorage';
 
 const THUMBNAIL_WIDTH = 288;
 const SCALE = THUMBNAIL_WIDTH / PAGE_WIDTH;

@@ -1,7 +1,7 @@
-import type { InkEditor } from './InkEditor';
-
 import { mergeStrokes } from '@/domain/ink/strokeEdits';
 import type { InkDocument } from '@/schemas/ink/inkDocument';
+
+import type { InkEditor } from './InkEditor';
 
 /** Adds the strokes of `otherDocument` to the page. Resolves to true once they are saved, and the conflict can go. */
 export async function mergeInkConflict(editor: InkEditor, otherDocument: InkDocument): Promise<boolean> {

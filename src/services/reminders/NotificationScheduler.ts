@@ -2,8 +2,6 @@ import { Mutex } from 'async-mutex';
 import debounce from 'lodash/debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { listEnabledSources, planNotifications } from './planNotifications';
-
 import type { DatabaseChange } from '@/database/Database';
 import { logError } from '@/lib/logError';
 import type { LocalNotification, Notifier } from '@/platform/notifications/Notifier';
@@ -15,6 +13,8 @@ import {
 } from '@/schemas/reminders/notificationPreferences';
 import type { CoreServices } from '@/services/CoreServices';
 import { loadPersistedStore } from '@/stores/loadPersistedStore';
+
+import { listEnabledSources, planNotifications } from './planNotifications';
 
 const RECONCILE_DELAY_MS = 300;
 

@@ -1,5 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { ReminderStore } from '@/platform/reminders/ReminderStore';
+import type { Reminder } from '@/schemas/reminders/reminder';
+import type { AreaServices, CoreServices } from '@/services/CoreServices';
+
 import { loadNotificationScheduler, type NotificationScheduler } from './NotificationScheduler';
 import {
     createSystemReminderCache,
@@ -8,10 +12,6 @@ import {
     type SystemReminderState
 } from './SystemReminderCache';
 import { createLocalReminderStore } from './createLocalReminderStore';
-
-import type { ReminderStore } from '@/platform/reminders/ReminderStore';
-import type { Reminder } from '@/schemas/reminders/reminder';
-import type { AreaServices, CoreServices } from '@/services/CoreServices';
 
 export interface ReminderServices extends AreaServices {
     /** Receives new reminders: the system's store where there is one. */

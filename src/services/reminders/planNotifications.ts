@@ -2,6 +2,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import sortBy from 'lodash/sortBy';
 import without from 'lodash/without';
 
+import { MINUTE_MS } from '@/constants/time';
 import type { Orm } from '@/database/Database';
 import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
 import { eventTable } from '@/database/events/eventTable';
@@ -12,7 +13,6 @@ import { reminderTable } from '@/database/reminders/reminderTables';
 import { listAssignmentsInRange } from '@/database/school/assignmentRepository';
 import { listUpcomingExams } from '@/database/school/examRepository';
 import { assignmentTable, examPaperTable, examTable, periodTable } from '@/database/school/schoolTables';
-import { MINUTE_MS } from '@/constants/time';
 import { addDays, listDays } from '@/domain/dates/days';
 import { convertEpochToLocal, encodeWallTime } from '@/domain/dates/timeZones';
 import { deriveId } from '@/domain/records/deriveId';

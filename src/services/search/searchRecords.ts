@@ -1,22 +1,22 @@
-import type { SearchProvider } from './SearchProvider';
-import { searchEvents } from './searchEvents';
-
 import type { Orm } from '@/database/Database';
 import { dayPageTable } from '@/database/calendar/dayPageTable';
 import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
 import { eventTable } from '@/database/events/eventTable';
+import { externalEventTable } from '@/database/externalCalendars/externalTables';
 import { searchNotes } from '@/database/notes/noteRepository';
 import { noteTable } from '@/database/notes/noteTable';
-import type { SearchQuery } from '@/database/search/SearchQuery';
-import { searchDayPages, searchDiaryEntries, searchTasks } from '@/database/search/searchRepository';
 import { searchReminders } from '@/database/reminders/reminderRepository';
 import { allReminderTables } from '@/database/reminders/reminderTables';
-import { logSearchProviders } from '@/services/log/logSearchProviders';
-import { externalEventTable } from '@/database/externalCalendars/externalTables';
-import { schoolSearchProviders } from '@/services/school/schoolSearchProviders';
+import type { SearchQuery } from '@/database/search/SearchQuery';
+import { searchDayPages, searchDiaryEntries, searchTasks } from '@/database/search/searchRepository';
 import { taskTable } from '@/database/tasks/taskTable';
 import { type SearchKind, searchKinds, type SearchResult } from '@/domain/search/SearchResult';
 import { extractSnippet } from '@/domain/search/highlightMatches';
+import { logSearchProviders } from '@/services/log/logSearchProviders';
+import { schoolSearchProviders } from '@/services/school/schoolSearchProviders';
+
+import type { SearchProvider } from './SearchProvider';
+import { searchEvents } from './searchEvents';
 
 const providers: SearchProvider[] = [
     { kind: 'event', tables: [eventTable, externalEventTable], listResults: searchEvents },

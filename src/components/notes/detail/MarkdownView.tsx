@@ -2,8 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MarkdownText } from './MarkdownText';
-
 import { CheckCircle } from '@/components/ui/CheckCircle';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -19,6 +17,8 @@ import {
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useHaptics } from '@/hooks/ui/useHaptics';
 import { useTheme } from '@/hooks/ui/useTheme';
+
+import { MarkdownText } from './MarkdownText';
 
 const LIST_INDENT = 24;
 /** Bounds the number of views that a very long note mounts at once. */

@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FolderPickerSheet } from '../folders/FolderPickerSheet';
-
-import { TagSheet } from './TagSheet';
-
 import { Chip, ChipFace } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
@@ -15,6 +11,10 @@ import { useFolders } from '@/hooks/notes/useNoteQueries';
 import { useCategories } from '@/hooks/settings/useCategories';
 import { useToday } from '@/hooks/useClock';
 import type { Note } from '@/schemas/notes/note';
+
+import { FolderPickerSheet } from '../folders/FolderPickerSheet';
+
+import { TagSheet } from './TagSheet';
 
 /** Chips for the folder, category, tags and day of a note. */
 export function NoteAttributes({ note, onChange }: { note: Note; onChange: (fields: Partial<Note>) => void }) {

@@ -2,11 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
-import { MarkdownView } from './MarkdownView';
-import { NoteAttributes } from './NoteAttributes';
-import { NoteStateNotice } from './NoteStateNotice';
-import { NoteToolbar } from './NoteToolbar';
-
 import { AutosaveStatus } from '@/components/ui/AutosaveStatus';
 import { Card } from '@/components/ui/Card';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -14,6 +9,11 @@ import { TextInput } from '@/components/ui/TextInput';
 import { sizes, spacing } from '@/constants/layout';
 import { useMarkdownInput } from '@/hooks/notes/useMarkdownInput';
 import type { NoteDraftEditor } from '@/hooks/notes/useNoteDraft';
+
+import { MarkdownView } from './MarkdownView';
+import { NoteAttributes } from './NoteAttributes';
+import { NoteStateNotice } from './NoteStateNotice';
+import { NoteToolbar } from './NoteToolbar';
 
 /** The fields of a loaded note. A note that has a body opens in the reading view. */
 export function NoteContent({ editor }: { editor: NoteDraftEditor }) {

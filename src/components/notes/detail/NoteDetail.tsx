@@ -1,16 +1,16 @@
 import { type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoteContent } from './NoteContent';
-
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useNoteActions } from '@/hooks/notes/useNoteActions';
 import { useNoteDraft } from '@/hooks/notes/useNoteDraft';
+import { useRunAction } from '@/hooks/ui/useRunAction';
 import { useShowToast } from '@/hooks/ui/useShowToast';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useRunAction } from '@/hooks/ui/useRunAction';
 import type { NoteParams } from '@/schemas/notes/noteParams';
+
+import { NoteContent } from './NoteContent';
 
 interface NoteDetailProps {
     /** Read once, so give the component the note's id as its `key`. */

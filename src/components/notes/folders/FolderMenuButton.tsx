@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FolderNameSheet } from './FolderNameSheet';
-import { FolderPickerSheet } from './FolderPickerSheet';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { deleteFolder } from '@/database/notes/folderRepository';
 import { updateRecord } from '@/database/records/recordWrites';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import type { Folder } from '@/schemas/notes/folder';
+
+import { FolderNameSheet } from './FolderNameSheet';
+import { FolderPickerSheet } from './FolderPickerSheet';
 
 type FolderSheet = 'menu' | 'create' | 'rename' | 'move';
 
