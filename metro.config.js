@@ -1,7 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-// SQLite and Skia load as WebAssembly on the web.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = require('./createMetroConfig').createMetroConfig(__dirname);

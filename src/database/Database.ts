@@ -32,7 +32,7 @@ export interface Transaction extends DatabaseChange {
     generateId: () => string;
 }
 
-/** Queries and transactions run one at a time, so a callback must not call `runQuery` or `runTransaction`. */
+/** A transaction waits for every other callback, so a callback must not call `runQuery` or `runTransaction`. */
 export interface Database {
     runQuery: <Result>(query: (orm: Orm) => Promise<Result>) => Promise<Result>;
     /** Commits and then notifies subscribers, or rolls back if `write` throws. */

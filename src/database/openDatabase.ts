@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import type { Database, DatabaseChange, Orm } from './Database';
@@ -8,6 +8,8 @@ import { insertDefaultCategories } from './settings/categoryRepository';
 
 import type { PlatformServices } from '@/platform/PlatformServices';
 import type { SqlConnection, SqlValue } from '@/platform/sql/SqlConnection';
+
+const MAX_CONCURRENT_QUERIES = 16;
 
 export type DatabasePlatform = Pick<PlatformServices, 'openSqlConnection' | 'clock' | 'generateId'>;
 
@@ -27,17 +29,19 @@ export async function openDatabase({ openSqlConnection, clock, generateId }: Dat
 
     const orm = createOrm(connection);
     // Every caller shares one connection, so an unguarded query would run inside another caller's transaction.
-    const mutex = new Mutex();
+    // A query takes one permit and a transaction takes all of them.
+    const semaphore = new Semaphore(MAX_CONCURRENT_QUERIES);
     const listeners = new Set<(change: DatabaseChange) => void>();
 
     const database: Database = {
-        runQuery: (query) => mutex.runExclusive(() => query(orm)),
+        runQuery: (query) => semaphore.runExclusive(() => query(orm)),
         async runTransaction(write) {
             const change: DatabaseChange = { changedTables: new Set(), recordChanges: [] };
-            const result = await mutex.runExclusive(() =>
-                runInSqlTransaction(connection, () =>
-                    write({ ...change, orm, connection, generateId, currentTime: clock.getCurrentTime() })
-                )
+            const runWrite = () =>
+                write({ ...change, orm, connection, generateId, currentTime: clock.getCurrentTime() });
+            const result = await semaphore.runExclusive(
+                () => runInSqlTransaction(connection, runWrite),
+                MAX_CONCURRENT_QUERIES
             );
             if (change.changedTables.size > 0) {
                 listeners.forEach((listener) => listener(change));

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
+import { useState } from 'react';
 
 import { TabBar } from './TabBar';
 
@@ -26,12 +27,14 @@ const Tabs = createBottomTabNavigator({
     return <Navigator screenOptions={{ tabBarPosition: useLayout().isWide ? 'left' : 'bottom' }} />;
 });
 
+/** Mounts when the drawer first opens, which keeps it out of start-up. */
 function DrawerContent() {
-    return (
-        <InertView isInert={useDrawerStatus() === 'closed'}>
-            <DrawerPanel />
-        </InertView>
-    );
+    const isOpen = useDrawerStatus() === 'open';
+    const [hasOpened, setHasOpened] = useState(isOpen);
+    if (isOpen && !hasOpened) {
+        setHasOpened(true);
+    }
+    return <InertView isInert={!isOpen}>{hasOpened && <DrawerPanel />}</InertView>;
 }
 
 export const HomeDrawer = createDrawerNavigator({

@@ -1,10 +1,14 @@
 import { createContext, type Ref, useContext, useImperativeHandle, useRef } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps, StyleSheet } from 'react-native';
+import {
+    Platform,
+    TextInput as NativeTextInput,
+    type TextInputProps as NativeTextInputProps,
+    StyleSheet
+} from 'react-native';
 
 import { SheetTextInput } from './SheetTextInput';
 
 import { type TextVariant, textVariants } from '@/constants/typography';
-import { useAutoGrow } from '@/hooks/ui/useAutoGrow';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 export const IsInsideSheetContext = createContext(false);
@@ -21,7 +25,6 @@ export function TextInput({ label, variant = 'body', style, ref, ...props }: Tex
     const { colors, mode } = useTheme();
     const inputRef = useRef<NativeTextInput | null>(null);
     useImperativeHandle<NativeTextInput | null, NativeTextInput | null>(ref, () => inputRef.current);
-    useAutoGrow(inputRef, props.value);
 
     const Input = useContext(IsInsideSheetContext) ? SheetTextInput : NativeTextInput;
     // iOS misaligns a single-line input that has a line height.
@@ -52,5 +55,5 @@ export function TextInput({ label, variant = 'body', style, ref, ...props }: Tex
 
 const styles = StyleSheet.create({
     input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
-    multiline: { verticalAlign: 'top' }
+    multiline: { verticalAlign: 'top', ...Platform.select({ web: { fieldSizing: 'content' } }) }
 });

@@ -1,3 +1,9 @@
+import { useMemo } from 'react';
+
+import { categoryTable } from '@/database/settings/categoryTable';
+import { countUndoneTasksByDay } from '@/database/tasks/taskRepository';
+import { taskTable } from '@/database/tasks/taskTable';
+import type { DayMarker } from '@/domain/calendar/DayMarker';
 import { useRetainedRange } from '@/hooks/externalCalendars/useRetainedRange';
 import { type CalendarItem, mapDaysToColors } from '@/domain/calendar/CalendarItem';
 import type { DayRange } from '@/domain/dates/days';
@@ -11,7 +17,7 @@ import {
     calendarItemTables,
     listCalendarItems
 } from '@/services/calendar/calendarItems';
-import { loadMonthContent, type MonthContent, monthContentTables } from '@/services/calendar/monthContent';
+import { dayMarkerTables, loadMarkersByDay } from '@/services/calendar/dayMarkers';
 
 function useCalendarFilter(): CalendarFilter {
     return {
@@ -43,12 +49,30 @@ export function useBusyDayColors(range: DayRange): Record<Day, string> | undefin
     });
 }
 
+/** Everything that the cells of one month grid show. */
+export interface MonthContent {
+    items: CalendarItem[];
+    undoneTaskCounts: Record<Day, number>;
+    markersByDay: Record<Day, DayMarker[]>;
+}
+
+/** Each part is a query of its own, so that ticking a task or typing a diary does not read the events again. */
 export function useMonthContent(range: DayRange): MonthContent | undefined {
-    const filter = useCalendarFilter();
-    useRetainedRange(range);
-    return useDatabaseQuery({
-        queryKey: ['monthContent', range, filter],
-        tables: monthContentTables,
-        query: (orm) => loadMonthContent(orm, range, filter)
+    const filter = { hiddenCategoryNames: useSetting('hiddenCategoryNames') };
+    const items = useCalendarItems(range, 'overview');
+    const undoneTaskCounts = useDatabaseQuery({
+        queryKey: ['undoneTaskCounts', range, filter],
+        tables: [taskTable, categoryTable],
+        query: (orm) => countUndoneTasksByDay(orm, range, filter),
+        keepsPreviousResult: true
     });
+    const markersByDay = useDatabaseQuery({
+        queryKey: ['dayMarkers', range],
+        tables: dayMarkerTables,
+        query: (orm) => loadMarkersByDay(orm, range)
+    });
+    return useMemo(
+        () => items && undoneTaskCounts && markersByDay && { items, undoneTaskCounts, markersByDay },
+        [items, undoneTaskCounts, markersByDay]
+    );
 }

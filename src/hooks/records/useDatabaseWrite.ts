@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { i18n } from '@/lib/i18n';
 import type { Transaction } from '@/database/Database';
 import { revertChanges } from '@/database/records/revertChanges';
 import { useShowToast } from '@/hooks/ui/useShowToast';
@@ -19,7 +19,6 @@ export type RunWrite = (
 ) => Promise<boolean>;
 
 export function useDatabaseWrite(): RunWrite {
-    const { t } = useTranslation();
     const { database } = useAppServices();
     const showToast = useShowToast();
 
@@ -32,15 +31,15 @@ export function useDatabaseWrite(): RunWrite {
                 });
                 if (undoText) {
                     const undoWrite = () => void runWrite((transaction) => revertChanges(transaction, changes));
-                    showToast({ text: undoText, action: { label: t('common.undo'), onPress: undoWrite } });
+                    showToast({ text: undoText, action: { label: i18n.t('common.undo'), onPress: undoWrite } });
                 }
                 return true;
             } catch (error) {
                 logError('Writing to the database', error);
-                showToast({ text: t('common.errors.writeFailed'), isError: true });
+                showToast({ text: i18n.t('common.errors.writeFailed'), isError: true });
                 return false;
             }
         },
-        [database, showToast, t]
+        [database, showToast]
     );
 }

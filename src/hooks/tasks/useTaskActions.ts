@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { i18n } from '@/lib/i18n';
 import { deleteRecords } from '@/database/records/recordWrites';
 import { createTask, moveOverdueTasks, reorderTask, setTaskDone, updateTask } from '@/database/tasks/taskRepository';
 import { formatShortDay } from '@/domain/dates/dateLabels';
@@ -10,7 +9,6 @@ import { useToday } from '@/hooks/useClock';
 import type { Task, TaskDraft } from '@/schemas/tasks/task';
 
 export function useTaskActions() {
-    const { t } = useTranslation();
     const today = useToday();
     const hiddenCategoryNames = useSetting('hiddenCategoryNames');
     const runWrite = useDatabaseWrite();
@@ -22,11 +20,11 @@ export function useTaskActions() {
             runWrite((transaction) => updateTask(transaction, id, fields)),
 
         deleteTask: (id: string) =>
-            runWrite((transaction) => deleteRecords(transaction, 'task', [id]), { undoText: t('tasks.deleted') }),
+            runWrite((transaction) => deleteRecords(transaction, 'task', [id]), { undoText: i18n.t('tasks.deleted') }),
 
         toggleTask: ({ id, done }: Task) =>
             runWrite((transaction) => setTaskDone(transaction, id, !done), {
-                undoText: done ? undefined : t('tasks.completed')
+                undoText: done ? undefined : i18n.t('tasks.completed')
             }),
 
         moveTaskTo: (task: Task, target: Task) => runWrite((transaction) => reorderTask(transaction, task, target.id)),
@@ -34,13 +32,15 @@ export function useTaskActions() {
         postponeTask: (task: Task) => {
             const day = getPostponedDay(task.day, today);
             const undoText =
-                task.day > today ? t('tasks.movedTo', { day: formatShortDay(day, today) }) : t('tasks.movedToTomorrow');
+                task.day > today
+                    ? i18n.t('tasks.movedTo', { day: formatShortDay(day, today) })
+                    : i18n.t('tasks.movedToTomorrow');
             return runWrite((transaction) => updateTask(transaction, task.id, { day }), { undoText });
         },
 
         moveOverdueToToday: (categoryId: string | undefined) =>
             runWrite((transaction) => moveOverdueTasks(transaction, today, { categoryId, hiddenCategoryNames }), {
-                undoText: t('tasks.movedToToday')
+                undoText: i18n.t('tasks.movedToToday')
             })
     };
 }

@@ -78,7 +78,7 @@ it('expands a fixed-step rule as the library does', () => {
         fc.property(
             fc.constantFrom('DAILY', 'WEEKLY'),
             fc.integer({ min: 1, max: 9 }),
-            fc.constantFrom('', ';COUNT=40', ';UNTIL=20210101'),
+            fc.constantFrom('', ';COUNT=40', ';UNTIL=20210101', ';BYDAY=SU,WE'),
             fc.integer({ min: -50, max: 700 }),
             (frequency, interval, end, dayOffset) => {
                 const rule = `FREQ=${frequency};INTERVAL=${interval}${end}`;

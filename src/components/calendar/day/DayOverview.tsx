@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CalendarItemCard } from '../CalendarItemCard';
 
@@ -24,42 +25,44 @@ export const DayOverview = memo(function DayOverview({ day }: { day: Day }) {
     const { clockStore } = useAppServices();
     const items = useCalendarItems({ firstDay: day, lastDay: day }, 'full');
     const tasks = useTasksOfDay(day);
-    // The upper sections load first, so that the lower ones do not jump.
-    if (!items || !tasks) {
-        return null;
-    }
+    // Every section starts its query at once, and they appear together so that none of them jumps.
+    const isLoaded = items !== undefined && tasks !== undefined;
 
     function openNewEvent() {
         navigation.navigate('NewEvent', { startDay: day, startTime: suggestStartTime(day, clockStore.getState()) });
     }
 
     return (
-        <ScrollContent>
-            {items.map((item) => (
-                <CalendarItemCard
-                    key={item.key}
-                    item={item}
+        <View style={isLoaded ? styles.page : styles.hidden}>
+            <ScrollContent>
+                {items?.map((item) => (
+                    <CalendarItemCard
+                        key={item.key}
+                        item={item}
+                        day={day}
+                    />
+                ))}
+                {items?.length === 0 && (
+                    <Notice
+                        icon="calendar"
+                        text={t('calendar.day.noEvents')}
+                        action={{ label: t('calendar.day.addEvent'), onPress: openNewEvent }}
+                    />
+                )}
+                <DayTasks
+                    day={day}
+                    tasks={tasks ?? []}
+                />
+                <DayReminders day={day} />
+                <DayLogs day={day} />
+                <DayNotes day={day} />
+                <DiaryCard
+                    key={day}
                     day={day}
                 />
-            ))}
-            {items.length === 0 && (
-                <Notice
-                    icon="calendar"
-                    text={t('calendar.day.noEvents')}
-                    action={{ label: t('calendar.day.addEvent'), onPress: openNewEvent }}
-                />
-            )}
-            <DayTasks
-                day={day}
-                tasks={tasks}
-            />
-            <DayReminders day={day} />
-            <DayLogs day={day} />
-            <DayNotes day={day} />
-            <DiaryCard
-                key={day}
-                day={day}
-            />
-        </ScrollContent>
+            </ScrollContent>
+        </View>
     );
 });
+
+const styles = StyleSheet.create({ page: { flex: 1 }, hidden: { display: 'none' } });

@@ -8,10 +8,9 @@ import { calculateMonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
 import { DAYS_PER_WEEK } from '@/constants/time';
 import { listDays } from '@/domain/dates/days';
 import { getMonthGridRange, type Month } from '@/domain/dates/months';
-import { useMonthContent } from '@/hooks/calendar/useCalendarContent';
+import { type MonthContent, useMonthContent } from '@/hooks/calendar/useCalendarContent';
 import { useSetting } from '@/hooks/settings/useSetting';
 import type { Day } from '@/schemas/fields';
-import type { MonthContent } from '@/services/calendar/monthContent';
 
 const emptyContent: MonthContent = { items: [], undoneTaskCounts: {}, markersByDay: {} };
 
@@ -32,7 +31,11 @@ export const MonthGrid = memo(function MonthGrid({ month, width, height, selecte
     const content = useMonthContent(range) ?? emptyContent;
 
     const cellWidth = (width - (showWeekNumbers ? WEEK_NUMBER_WIDTH : 0)) / DAYS_PER_WEEK;
-    const metrics = calculateMonthMetrics(cellWidth, height / weeks.length, fontScale);
+    const cellHeight = height / weeks.length;
+    const metrics = useMemo(
+        () => calculateMonthMetrics(cellWidth, cellHeight, fontScale),
+        [cellWidth, cellHeight, fontScale]
+    );
     return weeks.map((days) => (
         <MonthWeek
             key={days[0]}

@@ -7,7 +7,15 @@ import { RRuleTemporal } from 'rrule-temporal';
 import { DAY_MS, DAYS_PER_WEEK } from '@/constants/time';
 import { logError } from '@/lib/logError';
 
-import { formatRuleParts, formatUntil, parseRuleParts, parseUntil, type RuleParts, type TimeBasis } from './ruleParts';
+import {
+    formatRuleParts,
+    formatUntil,
+    parseRuleParts,
+    parseUntil,
+    type RuleParts,
+    type TimeBasis,
+    weekdayCodes
+} from './ruleParts';
 
 const UTC_BASIS = { allDay: false, timeZone: 'UTC' };
 const MAX_OCCURRENCES_PER_DAY = 24;
@@ -27,11 +35,25 @@ function createRule(parts: RuleParts, start: number, includeDtstart: boolean): R
     return new RRuleTemporal({ rruleString, includeDtstart, maxIterations: MAX_ITERATIONS });
 }
 
-/** Returns the constant distance between occurrences, or null for a rule that has none. */
-function getFixedStep(parts: RuleParts): number | null {
-    const period = fixedPeriodsMs[parts.FREQ ?? ''];
-    const hasByPart = Object.keys(parts).some((name) => name.startsWith('BY'));
-    return period && !hasByPart ? period * Number(parts.INTERVAL ?? 1) : null;
+/** Expands a daily or weekly rule that needs no calendar, only arithmetic. Returns null for any other rule. */
+function expandFixedSteps(
+    { FREQ = '', INTERVAL = '1', COUNT, WKST, BYDAY, ...otherParts }: RuleParts,
+    start: number,
+    { from, to }: WallTimeRange
+): number[] | null {
+    // "Every week on these weekdays" is a daily rule with a filter.
+    const isWeekdayFilter = BYDAY !== undefined && INTERVAL === '1' && !COUNT;
+    const period = fixedPeriodsMs[FREQ];
+    if (!period || Object.keys(otherParts).length > 0 || (BYDAY && !isWeekdayFilter)) {
+        return null;
+    }
+    const step = isWeekdayFilter ? DAY_MS : period * Number(INTERVAL);
+    const endIndex = Math.min(Math.floor((to - start) / step) + 1, Number(COUNT ?? Infinity));
+    const wallTimes = range(Math.ceil((from - start) / step), endIndex, 1).map((index) => start + index * step);
+    const getWeekdayCode = (wallTime: number) => weekdayCodes.at(new Date(wallTime).getUTCDay() - 1) ?? '';
+    return isWeekdayFilter
+        ? wallTimes.filter((wallTime) => wallTime === start || BYDAY.includes(getWeekdayCode(wallTime)))
+        : wallTimes;
 }
 
 /** Returns the wall times in `window` at which a series starts. `start` is always its first occurrence. */
@@ -43,10 +65,9 @@ export function expandRule(rule: string, start: number, basis: TimeBasis, window
         return [];
     }
     // The densest rules are plain arithmetic, which is many times faster without a JIT.
-    const step = getFixedStep(parts);
-    if (step) {
-        const endIndex = Math.min(Math.floor((to - start) / step) + 1, Number(parts.COUNT ?? Infinity));
-        return range(Math.ceil((from - start) / step), endIndex, 1).map((index) => start + index * step);
+    const wallTimes = expandFixedSteps(parts, start, { from, to });
+    if (wallTimes) {
+        return wallTimes;
     }
     try {
         return createRule(parts, start, true)
