@@ -1,5 +1,5 @@
 -- Up Migration
--- Every time column holds epoch milliseconds.
+-- Times in bigint columns are epoch milliseconds.
 
 CREATE TABLE accounts (
     user_id uuid PRIMARY KEY,
@@ -13,7 +13,8 @@ CREATE TABLE accounts (
 
 CREATE TABLE sessions (
     token_hash text PRIMARY KEY,
-    user_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE
+    user_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    last_used_on date NOT NULL DEFAULT current_date
 );
 CREATE INDEX sessions_user_id ON sessions (user_id);
 

@@ -21,7 +21,13 @@ export function createAccountRepository({ queryRow, executeStatement }: SqlRunne
         findByEmail: (email) => queryRow(`${SELECT_ACCOUNT} WHERE email = $1`, [email]),
         findByInviteCode: (inviteCode) => queryRow(`${SELECT_ACCOUNT} WHERE invite_code = $1`, [inviteCode]),
         findBySession: (tokenHash) =>
-            queryRow(`${SELECT_ACCOUNT} JOIN sessions USING (user_id) WHERE token_hash = $1`, [tokenHash]),
+            queryRow(
+                `WITH used_session AS (
+                     UPDATE sessions SET last_used_on = current_date WHERE token_hash = $1 AND last_used_on < current_date
+                 )
+                 ${SELECT_ACCOUNT} JOIN sessions USING (user_id) WHERE token_hash = $1`,
+                [tokenHash]
+            ),
         lockAccount: (userId) => queryRow(`${SELECT_ACCOUNT} WHERE user_id = $1 FOR NO KEY UPDATE`, [userId]),
         setDisplayName: (userId, displayName) =>
             executeStatement('UPDATE accounts SET display_name = $2 WHERE user_id = $1', [userId, displayName]),

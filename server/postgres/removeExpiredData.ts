@@ -32,7 +32,7 @@ function deleteExpiredFileRows({ queryRows }: SqlRunner, userId: string, current
     );
 }
 
-/** Deletes expired codes and counters, and media that no record has named for a week, such as superseded ink. */
+/** Deletes expired codes, counters and sessions, and media that no record has named for a week. */
 export async function removeExpiredData(
     database: PostgresDatabase,
     mediaStore: MediaStore,
@@ -40,6 +40,7 @@ export async function removeExpiredData(
 ): Promise<void> {
     await database.executeStatement('DELETE FROM sign_in_codes WHERE expires_at <= $1', [currentTime]);
     await database.executeStatement('DELETE FROM rate_counters WHERE expires_at <= $1', [currentTime]);
+    await database.executeStatement(`DELETE FROM sessions WHERE last_used_on < current_date - interval '1 year'`);
     const owners = await database.queryRows<{ userId: string }>('SELECT DISTINCT user_id AS "userId" FROM media_files');
     for (const { userId } of owners) {
         await database.runTransaction(async (transaction) => {

@@ -1,23 +1,49 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import chunk from 'lodash/chunk';
-import mapValues from 'lodash/mapValues';
+
+import type { SqlValue } from '@/platform/sql/SqlConnection';
 
 import type { Transaction } from './Database';
 
 /** Keeps a statement below SQLite's limit of 32,766 parameters. */
 export const ROWS_PER_STATEMENT = 500;
 
-/** Inserts `rows`, replacing those with the same `keyColumns`, and marks `table` as changed. */
+function quoteName({ name }: SQLiteColumn): string {
+    return `"${name}"`;
+}
+
+function encodeValue(column: SQLiteColumn, value: unknown): SqlValue {
+    if (value === null || value === undefined) {
+        return null;
+    }
+    const encodedValue = column.mapToDriverValue(value);
+    if (typeof encodedValue !== 'string' && typeof encodedValue !== 'number') {
+        throw new TypeError(`Column ${column.name} cannot store a value of type ${typeof encodedValue}`);
+    }
+    return encodedValue;
+}
+
+/**
+ * Inserts `rows`, replacing those with the same `keyColumns`, and marks `table` as changed. A missing field is NULL.
+ * The SQL is assembled here because Drizzle takes longer to build a many-row insert than SQLite takes to run it.
+ */
 export async function upsertRows(
     transaction: Transaction,
     table: SQLiteTable,
     keyColumns: SQLiteColumn[],
     rows: Record<string, unknown>[]
 ): Promise<void> {
-    const set = mapValues(getTableColumns(table), (column) => sql`excluded.${sql.identifier(column.name)}`);
+    const fields = Object.entries(getTableColumns(table));
+    const names = fields.map(([, column]) => quoteName(column));
+    const rowPlaceholders = `(${names.map(() => '?').join()})`;
+    const assignments = names.map((name) => `${name} = excluded.${name}`);
     for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-        await transaction.orm.insert(table).values(batch).onConflictDoUpdate({ target: keyColumns, set });
+        await transaction.connection.executeStatement(
+            `INSERT INTO "${getTableName(table)}" (${names.join()}) VALUES ${batch.map(() => rowPlaceholders).join()}
+             ON CONFLICT (${keyColumns.map(quoteName).join()}) DO UPDATE SET ${assignments.join()}`,
+            batch.flatMap((row) => fields.map(([field, column]) => encodeValue(column, row[field])))
+        );
         transaction.changedTables.add(table);
     }
 }

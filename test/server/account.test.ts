@@ -4,7 +4,9 @@ import type { VerifyCodeReply } from '@protocol/account';
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 
-import { type Api, backends, buildPushedRecord, setUpApi } from './support/setUpApi';
+import { removeExpiredData } from '../../server/postgres/removeExpiredData';
+
+import { type Api, backends, buildPushedRecord, setUpApi, setUpPostgres } from './support/setUpApi';
 
 const EMAIL = 'owner@example.com';
 
@@ -161,5 +163,22 @@ describe.each(backends)('accounts on %s', (backend) => {
 
         expect((await (await api.signIn()).pullRecords()).records).toEqual([]);
         expect(await api.context.mediaStore.openFile(owner.userId, key)).toBeNull();
+    });
+});
+
+describe('session expiry', () => {
+    const { getPostgres, buildPostgresApi } = setUpPostgres();
+
+    it('ends only the sessions that were not used for a year', async () => {
+        const { database } = getPostgres();
+        const api = await buildPostgresApi();
+        const [phone, lostPhone] = [await api.signIn(), await api.signIn()];
+        await database.executeStatement('UPDATE sessions SET last_used_on = current_date - 400');
+        await phone.pullRecords();
+
+        await removeExpiredData(database, api.context.mediaStore, 0);
+
+        expect((await phone.sendRequest('GET', '/sync/pull')).statusCode).toBe(200);
+        expect((await lostPhone.sendRequest('GET', '/sync/pull')).statusCode).toBe(401);
     });
 });

@@ -4,7 +4,7 @@ import times from 'lodash/times';
 
 import { listConnections } from '@/database/sharing/connectionRepository';
 import { listReceivedEvents, listReceivedTimetables } from '@/database/sharing/receivedShareRepository';
-import { copyShares } from '@/database/sharing/sentShareRepository';
+import { editEvent } from '@/database/events/eventRepository';
 import { listSharedItems } from '@/database/sharing/sharedItemRepository';
 import { buildEventPayload } from '@/domain/sharing/sharePayloads';
 import { listCalendarItems } from '@/services/calendar/calendarItems';
@@ -139,10 +139,12 @@ describe('a shared event', () => {
 
     it('passes its recipients on to the second half of a split series', async () => {
         const { phone, peerPhone } = await startWithSharedEvent();
-        const secondHalf = buildEvent({ title: 'Late dinner' });
-        await phone.saveRecords('event', [secondHalf]);
+        await phone.saveRecords('event', [{ ...event, repeatRule: 'FREQ=WEEKLY' }]);
+        const edit = { originalStart: '2027-01-21T10:00:00.000Z', changes: { title: 'Late dinner' } };
 
-        await phone.database.runTransaction((transaction) => copyShares(transaction, event.id, secondHalf.id));
+        await phone.database.runTransaction((transaction) =>
+            editEvent(transaction, event, { ...edit, scope: 'following' })
+        );
         await syncDevices(phone, peerPhone);
 
         expect(await listReceivedTitles(peerPhone)).toEqual(['Dinner', 'Late dinner']);
