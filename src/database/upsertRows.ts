@@ -18,7 +18,11 @@ function encodeValue(column: SQLiteColumn, value: unknown): SqlValue {
         return null;
     }
     const encodedValue = column.mapToDriverValue(value);
-    if (typeof encodedValue !== 'string' && typeof encodedValue !== 'number') {
+    if (typeof encodedValue === 'string') {
+        // SQLite drivers end a string at U+0000, which would drop the rest of a pasted text.
+        return encodedValue.replaceAll('\0', '\uFFFD');
+    }
+    if (typeof encodedValue !== 'number') {
         throw new TypeError(`Column ${column.name} cannot store a value of type ${typeof encodedValue}`);
     }
     return encodedValue;

@@ -101,6 +101,17 @@ describe('signing in', () => {
         expect(await screen.findByText(/^That code is not right/)).toBeOnTheScreen();
     });
 
+    it('starts a new code when the user types after a wrong one', async () => {
+        await openSignIn();
+        await submitEmail();
+        await enterText('Sign-in code', '00000000');
+        await screen.findByText(/^That code is not right/);
+
+        await enterText('Sign-in code', '000000007');
+
+        expect(await screen.findByDisplayValue('7')).toBeOnTheScreen();
+    });
+
     it('says when the code has expired', async () => {
         const { server } = await openSignIn();
         await submitEmail();

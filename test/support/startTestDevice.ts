@@ -40,6 +40,7 @@ export async function startTestDevice(platform: TestPlatform) {
         sharing,
         syncNow,
         stopDevice,
+        stopSharing,
         countBacklog: () => database.runQuery(countSyncBacklog)
     };
 }

@@ -1,9 +1,11 @@
+import groupBy from 'lodash/groupBy';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { palette } from '@/constants/palette';
+import { Notice } from '@/components/ui/Notice';
 import { listRejections, syncBacklogTables } from '@/database/sync/syncBacklogRepository';
 import { formatLongDay } from '@/domain/dates/dateLabels';
 import type { RecordData } from '@/domain/sync/RecordVersion';
@@ -12,7 +14,7 @@ import { useToday } from '@/hooks/useClock';
 import { type Day, daySchema, titleSchema } from '@/schemas/fields';
 
 /** A full account can refuse thousands of items, all for one reason; the status row gives the total. */
-const MAX_LISTED_COUNT = 10;
+const MAX_LISTED_COUNT = 5;
 
 function findRecordLabel(data: RecordData | null, today: Day): string | undefined {
     const day = daySchema.safeParse(data?.day).data;
@@ -38,17 +40,23 @@ export function RejectionList() {
     return (
         <>
             <SectionTitle title={t('title')} />
-            <RowCard>
-                {rows.map(({ key, title, rejection }) => (
-                    <ListRow
-                        key={key}
-                        icon="alert-circle"
-                        iconColor={palette.red}
-                        title={title ?? t('item')}
-                        subtitle={t(rejection === 'too_large' || rejection === 'storage_full' ? rejection : 'other')}
+            {Object.entries(groupBy(rows, 'rejection')).map(([code, rowsWithCode]) => (
+                <Fragment key={code}>
+                    <Notice
+                        isError
+                        text={t(code === 'too_large' || code === 'storage_full' ? code : 'other')}
                     />
-                ))}
-            </RowCard>
+                    <RowCard>
+                        {rowsWithCode.map(({ key, title }) => (
+                            <ListRow
+                                key={key}
+                                icon="cloud-off"
+                                title={title ?? t('item')}
+                            />
+                        ))}
+                    </RowCard>
+                </Fragment>
+            ))}
         </>
     );
 }

@@ -45,9 +45,9 @@ export const sync = {
         item: 'Item',
         photo: 'Photo',
         handwriting: 'Handwriting',
-        too_large: 'Too large to sync. It is safe on this device.',
+        too_large: 'These are too large to sync. They are safe on this device.',
         storage_full: 'Your account is full. Delete what you no longer need, then sync again.',
-        other: 'The server did not accept it. It is safe on this device.'
+        other: 'The server did not accept these. They are safe on this device.'
     },
     signIn: {
         title: 'Sign in',
@@ -109,7 +109,7 @@ export const sync = {
     },
     errors: {
         unreachable: 'Fernday cannot be reached. Check your connection and try again.',
-        wrong_code: 'That code is not right. Check the latest email and try again.',
+        wrong_code: 'That code is not right. Check the latest email.',
         expired_code: 'That code has expired. Send a new one.',
         rate_limited: 'Too many attempts. Wait a while, then try again.',
         mail_unavailable: 'The email could not be sent. Check the address and try again.',

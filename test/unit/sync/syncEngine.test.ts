@@ -55,6 +55,15 @@ describe('syncing records', () => {
         expect(await tablet.listRecords('note')).toHaveLength(12);
     });
 
+    it.each(['\u0000', '\ud800'])('keeps the text on both sides of %j', async (character) => {
+        const { phone, tablet } = await startTwoDevices();
+        await phone.saveRecords('note', [buildNote({ body: `before${character}after` })]);
+
+        await syncDevices(phone, tablet);
+
+        expect(await tablet.listNoteBodies()).toEqual([expect.stringMatching(/^before.+after$/)]);
+    });
+
     it('carries a deletion', async () => {
         const { phone, tablet } = await startWithSyncedNote();
         await phone.deleteRecord('note', note.id);

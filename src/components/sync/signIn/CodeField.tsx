@@ -24,9 +24,10 @@ export function CodeField({ code, isInvalid, onChange }: CodeFieldProps) {
 
     function changeText(text: string) {
         const digits = text.replace(/\D/g, '');
-        // A whole code pasted after earlier digits replaces them.
-        const isPastedAfterCode = digits.startsWith(code) && digits.length === code.length + SIGN_IN_CODE_LENGTH;
-        onChange(isPastedAfterCode ? digits.slice(code.length) : digits.slice(0, SIGN_IN_CODE_LENGTH));
+        const addedDigits = digits.startsWith(code) ? digits.slice(code.length) : '';
+        // Pasting a whole code, or typing after a refused one, replaces the earlier digits.
+        const startsOver = addedDigits.length === SIGN_IN_CODE_LENGTH || (isInvalid && addedDigits !== '');
+        onChange((startsOver ? addedDigits : digits).slice(0, SIGN_IN_CODE_LENGTH));
     }
 
     return (

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import range from 'lodash/range';
 
 import { createRandom } from '../../../../dev/data/createRandom';
-import { createTestPlatform } from '../../../support/createTestPlatform';
+import { createTestPlatform, type TestPlatform } from '../../../support/createTestPlatform';
 import { API_ORIGIN } from '../../../support/createTestServer';
 import { startTestDevice, syncDevices, type TestDevice } from '../../../support/startTestDevice';
 
@@ -21,6 +21,12 @@ interface Participant {
     device: TestDevice;
     clock: { offsetMs: number };
     saveOpenEditor?: () => Promise<unknown>;
+}
+
+async function startDeviceWithoutSharing(platform: TestPlatform): Promise<TestDevice> {
+    const device = await startTestDevice(platform);
+    device.stopSharing();
+    return device;
 }
 
 async function readDeviceState({ listRecords }: TestDevice) {
@@ -59,7 +65,7 @@ export async function runSimulation(seed: number, setupSql = '') {
         const platform = await server.createSignedInDevice('Owner', createTestPlatform());
         platform.clock.getCurrentTime = () => currentTime + clock.offsetMs;
         platform.generateId = () => deriveId(String(seed), String(idCount++));
-        const participant = { clock, device: await startTestDevice(platform) };
+        const participant = { clock, device: await startDeviceWithoutSharing(platform) };
         const adapter = network.createAdapter(() => user.editContent(participant.device));
         platform.network.addHost(API_ORIGIN, adapter);
         await platform.sqlConnection.executeScript(setupSql);
@@ -78,7 +84,7 @@ export async function runSimulation(seed: number, setupSql = '') {
         participant.saveOpenEditor = undefined;
         // Offline, because an edit during a request would otherwise go to the stopped app.
         platform.network.setOnline(false);
-        participant.device = await startTestDevice(platform);
+        participant.device = await startDeviceWithoutSharing(platform);
         const { database, sync } = participant.device;
         await removeUnreferencedFiles({ database, fileStore: platform.fileStore, media: sync.media });
         platform.network.setOnline(true);
