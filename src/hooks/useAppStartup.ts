@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { DatabaseLockedError } from '@/platform/sql/SqlConnection';
 import { logError } from '@/lib/logError';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { type AppServices, createAppServices, startAppServices } from '@/services/AppServices';
@@ -19,7 +20,9 @@ export function useAppStartup(platform: PlatformServices): { startup: Startup; r
             createAppServices(platform).then(
                 (services) => setStartup({ status: 'ready', services }),
                 (error: unknown) => {
-                    logError('Creating the app services', error);
+                    if (!(error instanceof DatabaseLockedError)) {
+                        logError('Creating the app services', error);
+                    }
                     setStartup({ status: 'failed', error });
                 }
             );

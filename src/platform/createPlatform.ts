@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 
 import type { PlatformServices } from './PlatformServices';
@@ -19,6 +20,8 @@ import { readLocalePreferences } from './locale/readLocalePreferences';
 import { openSqlConnection } from './sql/openSqlConnection';
 
 export function createPlatform(): PlatformServices {
+    // On the web the app also loads in Google's sign-in popup, where this call hands the result to the opening page.
+    maybeCompleteAuthSession();
     return {
         config: readAppConfig(),
         clock: systemClock,
