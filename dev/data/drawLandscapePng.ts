@@ -1,5 +1,6 @@
-import { mixColors } from '@/lib/colors';
 import { strToU8, zlibSync } from 'fflate';
+
+import { mixColors } from '@/lib/colors';
 
 const WIDTH = 960;
 const HEIGHT = 720;

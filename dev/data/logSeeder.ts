@@ -1,3 +1,5 @@
+import round from 'lodash/round';
+
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { saveRecords } from '@/database/records/recordWrites';
 import { addDays, countDaysBetween, DAY_FORMAT, listDays } from '@/domain/dates/days';
@@ -8,7 +10,6 @@ import { getWindowRange } from '@/domain/log/statistics';
 import { dayjs } from '@/lib/dayjs';
 import type { Day } from '@/schemas/fields';
 import { type CommonLogFields, type LogEntry, workoutKinds } from '@/schemas/log/logEntry';
-import round from 'lodash/round';
 
 import { distributeOverDays, type SeedContext, type Seeder } from './Seeder';
 import { storeSamplePhotos } from './storeSamplePhotos';

@@ -1,5 +1,3 @@
-import { editorOptions } from './screenOptions';
-
 import { DiaryEntryScreen } from '@/screens/diary/DiaryEntryScreen';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
 import { AnniversariesScreen } from '@/screens/log/AnniversariesScreen';
@@ -9,6 +7,8 @@ import { NewAnniversaryScreen } from '@/screens/log/NewAnniversaryScreen';
 import { PhotoScreen } from '@/screens/log/PhotoScreen';
 import { PhotosScreen } from '@/screens/log/PhotosScreen';
 import { StatisticsScreen } from '@/screens/log/StatisticsScreen';
+
+import { editorOptions } from './screenOptions';
 
 export const logScreens = {
     Statistics: { screen: StatisticsScreen, linking: 'log/statistics' },

@@ -35,11 +35,16 @@ test('dragging a card in the settings sheet reorders the Log', async ({ page }) 
     await openApp(page, '/log');
     await getButton(page, 'Customise cards').click();
     const handle = getButton(page, 'Reorder Weight');
+    // The last control is wholly visible only when the sheet has finished rising.
+    await expect(getButton(page, 'Done')).toBeInViewport({ ratio: 1 });
     await handle.hover();
     const { x, y } = await handle.evaluate((element) => element.getBoundingClientRect());
 
     await page.mouse.down();
     await page.mouse.move(x + 20, y + 130, { steps: 30 });
+    await expect
+        .poll(async () => (await getButton(page, 'Reorder Blood pressure').boundingBox())?.y)
+        .toBeLessThan(y + 5);
     await page.mouse.up();
     await getButton(page, 'Done').click();
 

@@ -1,5 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { buildStepsEntry } from '@/domain/log/rules/stepsRule';
+import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
+
 import { createTestPlatform, type TestPlatform } from '../support/createTestPlatform';
 import {
     enterText,
@@ -11,9 +14,6 @@ import {
 } from '../support/interactions';
 import { buildDiaryEntry, buildLogEntry, buildPhoto } from '../support/logBuilders';
 import { renderApp, restartApp } from '../support/renderApp';
-
-import { buildStepsEntry } from '@/domain/log/rules/stepsRule';
-import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
 
 const weight = buildLogEntry('weight', { day: '2027-01-13', valueNum: '68.4' });
 const weightRecords = { logEntry: [weight] };

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MoodPicker } from './MoodPicker';
-
 import { AutosaveStatus } from '@/components/ui/AutosaveStatus';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +12,8 @@ import { sizes, spacing } from '@/constants/layout';
 import { useRecordEditor } from '@/hooks/records/useRecordEditor';
 import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
 import type { Day } from '@/schemas/fields';
+
+import { MoodPicker } from './MoodPicker';
 
 export function DiaryCard({ day }: { day: Day }) {
     const { t } = useTranslation();

@@ -2,9 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MoodPicker } from './MoodPicker';
-import { OnThisDay } from './OnThisDay';
-
 import { AddPhotosSheet } from '@/components/log/photos/AddPhotosSheet';
 import { DayPhotoStrip } from '@/components/log/photos/PhotoStrip';
 import { AutosaveStatus } from '@/components/ui/AutosaveStatus';
@@ -19,6 +16,9 @@ import { useRecordEditor } from '@/hooks/records/useRecordEditor';
 import { useToday } from '@/hooks/useClock';
 import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
 import type { Day } from '@/schemas/fields';
+
+import { MoodPicker } from './MoodPicker';
+import { OnThisDay } from './OnThisDay';
 
 /** A full-screen editor that saves by itself. Give it `day` as its key. */
 export function DiaryEditor({ day }: { day: Day }) {

@@ -2,9 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { moodIcons } from './MoodPicker';
-import { moodColors } from './moodColors';
-
 import { DayPhotoStrip } from '@/components/log/photos/PhotoStrip';
 import { Card } from '@/components/ui/Card';
 import { IconSquare } from '@/components/ui/IconSquare';
@@ -16,6 +13,9 @@ import type { DiaryExcerpt } from '@/database/diary/diaryEntryRepository';
 import { formatLongDay } from '@/domain/dates/dateLabels';
 import { useToday } from '@/hooks/useClock';
 import { joinDetails } from '@/lib/joinDetails';
+
+import { moodIcons } from './MoodPicker';
+import { moodColors } from './moodColors';
 
 /** The start of an entry with its mood and that day's photos. */
 export function DiaryExcerptCard({ entry: { day, mood, excerpt }, detail }: { entry: DiaryExcerpt; detail?: string }) {

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MoodPicker } from './MoodPicker';
-
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconSquare } from '@/components/ui/IconSquare';
@@ -16,6 +14,8 @@ import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { useRecord } from '@/hooks/records/useRecord';
 import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
 import type { Day } from '@/schemas/fields';
+
+import { MoodPicker } from './MoodPicker';
 
 /** The diary's card on the Log tab. Its title opens the timeline and its text opens the editor. */
 export function DiarySummaryCard({ day }: { day: Day }) {

@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { DiaryExcerptCard } from './DiaryExcerptCard';
-import { OnThisDay } from './OnThisDay';
-
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListColumn } from '@/components/ui/ListColumn';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -14,6 +11,9 @@ import { formatMonth } from '@/domain/dates/dateLabels';
 import { getMonth } from '@/domain/dates/months';
 import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { useToday } from '@/hooks/useClock';
+
+import { DiaryExcerptCard } from './DiaryExcerptCard';
+import { OnThisDay } from './OnThisDay';
 
 const PAGE_SIZE = 30;
 

@@ -3,9 +3,6 @@ import range from 'lodash/range';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { moodIcons } from './MoodPicker';
-import { moodColors } from './moodColors';
-
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +16,9 @@ import { useToday } from '@/hooks/useClock';
 import { getTint, mixColors } from '@/lib/colors';
 import type { Mood } from '@/schemas/diary/diaryEntry';
 import type { Day } from '@/schemas/fields';
+
+import { moodIcons } from './MoodPicker';
+import { moodColors } from './moodColors';
 
 const MAX_DAYS_PER_MONTH = 31;
 const ROW_HEIGHT = 24;

@@ -3,10 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MoodGrid } from './MoodGrid';
-import { moodIcons } from './MoodPicker';
-import { moodColors } from './moodColors';
-
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconSquare } from '@/components/ui/IconSquare';
@@ -20,6 +16,10 @@ import { getYear } from '@/domain/dates/months';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useToday } from '@/hooks/useClock';
 import { moods } from '@/schemas/diary/diaryEntry';
+
+import { MoodGrid } from './MoodGrid';
+import { moodIcons } from './MoodPicker';
+import { moodColors } from './moodColors';
 
 export function MoodYear() {
     const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiaryExcerptCard } from './DiaryExcerptCard';
-
 import { SectionAction } from '@/components/ui/SectionAction';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { listExcerptsOnThisDay } from '@/database/diary/diaryEntryRepository';
@@ -10,6 +8,8 @@ import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
 import { getYear } from '@/domain/dates/months';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import type { Day } from '@/schemas/fields';
+
+import { DiaryExcerptCard } from './DiaryExcerptCard';
 
 /** The entries written on the date of `day` in earlier years. */
 export function OnThisDay({ day }: { day: Day }) {

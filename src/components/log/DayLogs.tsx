@@ -1,11 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QuickAddLog } from './QuickAddLog';
-import { LogEntrySheet } from './form/LogEntrySheet';
-import { logTypeViews } from './logTypeViews';
-import { PhotoStrip } from './photos/PhotoStrip';
-
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,6 +10,11 @@ import { useLogColor } from '@/hooks/log/useLogColor';
 import { useEntriesOfDay } from '@/hooks/log/useLogEntries';
 import type { Day } from '@/schemas/fields';
 import type { LogEntry } from '@/schemas/log/logEntry';
+
+import { QuickAddLog } from './QuickAddLog';
+import { LogEntrySheet } from './form/LogEntrySheet';
+import { logTypeViews } from './logTypeViews';
+import { PhotoStrip } from './photos/PhotoStrip';
 
 /** The log section of the Day page: a chip per entry, then the photos. */
 export function DayLogs({ day }: { day: Day }) {

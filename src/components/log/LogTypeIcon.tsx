@@ -1,8 +1,8 @@
-import { logTypeViews } from './logTypeViews';
-
 import { IconSquare } from '@/components/ui/IconSquare';
 import { useLogColor } from '@/hooks/log/useLogColor';
 import type { LogType } from '@/schemas/log/logType';
+
+import { logTypeViews } from './logTypeViews';
 
 export function LogTypeIcon({ type, size }: { type: LogType; size?: number }) {
     return (

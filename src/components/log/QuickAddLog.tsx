@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LogTypeIcon } from './LogTypeIcon';
-import { LogEntrySheet } from './form/LogEntrySheet';
-
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Day } from '@/schemas/fields';
 import { type LogType, logTypes } from '@/schemas/log/logType';
+
+import { LogTypeIcon } from './LogTypeIcon';
+import { LogEntrySheet } from './form/LogEntrySheet';
 
 export function QuickAddLog({ day, onClose }: { day: Day; onClose: () => void }) {
     const { t } = useTranslation();

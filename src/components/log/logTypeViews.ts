@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { IconName } from '@/components/ui/Icon';
+import type { LogType } from '@/schemas/log/logType';
+
 import { BloodPressureFields } from './form/BloodPressureFields';
 import type { LogFieldsProps } from './form/LogFieldsProps';
 import { PhotoFields } from './form/PhotoFields';
@@ -7,9 +10,6 @@ import { SleepFields } from './form/SleepFields';
 import { StepsFields } from './form/StepsFields';
 import { WeightFields } from './form/WeightFields';
 import { WorkoutFields } from './form/WorkoutFields';
-
-import type { IconName } from '@/components/ui/Icon';
-import type { LogType } from '@/schemas/log/logType';
 
 interface LogTypeView {
     icon: IconName;

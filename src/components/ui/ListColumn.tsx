@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { RowCard } from './Card';
-
 import { sizes, spacing } from '@/constants/layout';
+
+import { RowCard } from './Card';
 
 /** Centres one item of a virtualized list in the column that `ScrollContent` uses. */
 export function ListColumn({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/layout';
+
 import { SectionTitle } from './SectionTitle';
 import { TextButton } from './TextButton';
-
-import { spacing } from '@/constants/layout';
 
 /** A `SectionTitle` that ends in a text button, at the height of a plain one. */
 export function SectionAction({ title, label, onPress }: { title: string; label: string; onPress: () => void }) {

@@ -1,18 +1,18 @@
 import { and, between, desc, inArray, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import range from 'lodash/range';
 
-import type { Orm, Transaction } from '../Database';
-import { findRecord } from '../records/recordReads';
-import { saveRecords } from '../records/recordWrites';
-
-import { diaryEntryTable } from './diaryEntryTable';
-
 import { palette } from '@/constants/palette';
 import type { DayMarker } from '@/domain/calendar/DayMarker';
 import type { DayRange } from '@/domain/dates/days';
 import { getYear } from '@/domain/dates/months';
 import { buildEmptyDiaryEntry, type Mood } from '@/schemas/diary/diaryEntry';
 import type { Day } from '@/schemas/fields';
+
+import type { Orm, Transaction } from '../Database';
+import { findRecord } from '../records/recordReads';
+import { saveRecords } from '../records/recordWrites';
+
+import { diaryEntryTable } from './diaryEntryTable';
 
 const EXCERPT_LENGTH = 400;
 const MAX_YEARS_BACK = 100;

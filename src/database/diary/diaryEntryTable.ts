@@ -1,9 +1,9 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import { diaryEntrySchema, type Mood } from '@/schemas/diary/diaryEntry';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const diaryEntryTable = sqliteTable('diary_entries', {
     id: text('id').primaryKey(),

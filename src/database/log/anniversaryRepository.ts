@@ -2,14 +2,14 @@ import { getTableColumns, inArray } from 'drizzle-orm';
 import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 
-import type { Orm } from '../Database';
-
-import { anniversaryTable } from './anniversaryTable';
-
 import type { DayRange } from '@/domain/dates/days';
 import { addMonths, countMonthsBetween, getMonth } from '@/domain/dates/months';
 import { getMonthOfYear } from '@/domain/log/anniversaries';
 import type { Anniversary } from '@/schemas/log/anniversary';
+
+import type { Orm } from '../Database';
+
+import { anniversaryTable } from './anniversaryTable';
 
 const { monthOfYear, searchText, ...anniversaryColumns } = getTableColumns(anniversaryTable);
 

@@ -1,10 +1,10 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { getMonthOfYear } from '@/domain/log/anniversaries';
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import { anniversarySchema } from '@/schemas/log/anniversary';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const anniversaryTable = sqliteTable('anniversaries', {
     id: text('id').primaryKey(),

@@ -5,18 +5,18 @@ import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 
-import type { Orm, Transaction } from '../Database';
-import { findRecord } from '../records/recordReads';
-import { deleteRecords, saveRecords } from '../records/recordWrites';
-
-import { logEntryTable } from './logEntryTable';
-
 import type { DayRange } from '@/domain/dates/days';
 import type { MeasuredFields } from '@/domain/log/LogTypeRule';
 import { logTypeRules } from '@/domain/log/logTypeRules';
 import type { Day } from '@/schemas/fields';
 import { hasLogType, type LogEntry, type LogEntryOf, logEntrySchema } from '@/schemas/log/logEntry';
 import { type LogType, logTypes } from '@/schemas/log/logType';
+
+import type { Orm, Transaction } from '../Database';
+import { findRecord } from '../records/recordReads';
+import { deleteRecords, saveRecords } from '../records/recordWrites';
+
+import { logEntryTable } from './logEntryTable';
 
 /** Reading only the columns that `type` uses halves the cost of a row. */
 const getEntryColumns = memoize((type: LogType) => {

@@ -1,11 +1,11 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import { logEntrySchema, logSources, workoutKinds } from '@/schemas/log/logEntry';
 import { logTypes } from '@/schemas/log/logType';
 import { weightUnits } from '@/schemas/settings/settings';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 /** A column that an entry's type does not use is null. */
 export const logEntryTable = sqliteTable('log_entries', {

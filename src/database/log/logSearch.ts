@@ -1,15 +1,15 @@
 import { and, desc, sql } from 'drizzle-orm';
 
+import { getNearestOccurrence } from '@/domain/log/anniversaries';
+import type { SearchResult } from '@/domain/search/SearchResult';
+import { i18n } from '@/lib/i18n';
+
 import type { Orm } from '../Database';
 import type { SearchQuery } from '../search/SearchQuery';
 import { matchSearchTerms } from '../search/matchSearchTerms';
 
 import { anniversaryTable } from './anniversaryTable';
 import { logEntryTable } from './logEntryTable';
-
-import { getNearestOccurrence } from '@/domain/log/anniversaries';
-import type { SearchResult } from '@/domain/search/SearchResult';
-import { i18n } from '@/lib/i18n';
 
 export async function searchLogEntries(orm: Orm, { terms, limit }: SearchQuery): Promise<SearchResult[]> {
     const { id, type, day, note, searchText } = logEntryTable;

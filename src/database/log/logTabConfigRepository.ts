@@ -1,9 +1,9 @@
+import { buildLogTabConfig, type LogCardSetting, resolveLogCards } from '@/domain/log/logCards';
+import { LOG_TAB_CONFIG_ID } from '@/schemas/log/logTabConfig';
+
 import type { Transaction } from '../Database';
 import { findRecord } from '../records/recordReads';
 import { saveRecords } from '../records/recordWrites';
-
-import { buildLogTabConfig, type LogCardSetting, resolveLogCards } from '@/domain/log/logCards';
-import { LOG_TAB_CONFIG_ID } from '@/schemas/log/logTabConfig';
 
 /** Applies `updateCards` to the stored cards, so that quick successive changes do not overwrite each other. */
 export async function updateLogCards(

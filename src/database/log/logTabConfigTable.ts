@@ -1,8 +1,8 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { type LogTabConfig, logTabConfigSchema } from '@/schemas/log/logTabConfig';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const logTabConfigTable = sqliteTable('log_tab_configs', {
     id: text('id').primaryKey(),

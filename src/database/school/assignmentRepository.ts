@@ -1,13 +1,13 @@
 import { and, between, eq, getTableColumns, gte, inArray, lt, type SQL } from 'drizzle-orm';
 
-import type { Orm } from '../Database';
-
-import { assignmentTable, periodTable } from './schoolTables';
-
 import type { DayRange } from '@/domain/dates/days';
 import type { Day } from '@/schemas/fields';
 import type { Assignment } from '@/schemas/school/assignment';
 import type { Period } from '@/schemas/school/period';
+
+import type { Orm } from '../Database';
+
+import { assignmentTable, periodTable } from './schoolTables';
 
 export type CourseAssignment = Assignment & Pick<Period, 'subject' | 'color'>;
 

@@ -1,3 +1,10 @@
+import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
+import { assignmentSchema } from '@/schemas/school/assignment';
+import { attendanceSchema } from '@/schemas/school/attendance';
+import { examPaperSchema, examSchema } from '@/schemas/school/exam';
+import { periodSchema } from '@/schemas/school/period';
+import { timetableSchema } from '@/schemas/school/timetable';
+
 import { defineSyncedTable } from '../records/SyncedTable';
 
 import {
@@ -8,13 +15,6 @@ import {
     periodTable,
     timetableTable
 } from './schoolTables';
-
-import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
-import { assignmentSchema } from '@/schemas/school/assignment';
-import { attendanceSchema } from '@/schemas/school/attendance';
-import { examPaperSchema, examSchema } from '@/schemas/school/exam';
-import { periodSchema } from '@/schemas/school/period';
-import { timetableSchema } from '@/schemas/school/timetable';
 
 export const schoolSyncedTables = {
     timetable: defineSyncedTable({

@@ -1,7 +1,7 @@
-import { countDaysBetween } from './days';
-
 import { i18n } from '@/lib/i18n';
 import type { Day } from '@/schemas/fields';
+
+import { countDaysBetween } from './days';
 
 /** "12 days", "1 day", "Today" or "3 days ago". */
 export function formatCountdown(day: Day, today: Day): string {

@@ -1,8 +1,8 @@
-import { formatTime } from './dateLabels';
-
 import { i18n } from '@/lib/i18n';
 import type { Time } from '@/schemas/fields';
 import type { ClockFormat } from '@/schemas/settings/settings';
+
+import { formatTime } from './dateLabels';
 
 /** "09:00 – 09:50". */
 export function formatTimeSpan(startTime: Time, endTime: Time, clockFormat: ClockFormat): string {

@@ -1,7 +1,7 @@
-import type { Metric } from '../log/Metric';
-
 import { i18n } from '@/lib/i18n';
 import { formatNumber } from '@/lib/numbers';
+
+import type { Metric } from '../log/Metric';
 
 export const moodMetric: Metric = {
     aggregation: 'dailyMean',

@@ -1,10 +1,10 @@
-import type { DisplayUnits, Metric } from './Metric';
-import type { Sample } from './statistics';
-
 import type { Day, Time } from '@/schemas/fields';
 import type { CommonLogFields, LogEntryOf, WorkoutKind } from '@/schemas/log/logEntry';
 import type { LogType } from '@/schemas/log/logType';
 import type { WeightUnit } from '@/schemas/settings/settings';
+
+import type { DisplayUnits, Metric } from './Metric';
+import type { Sample } from './statistics';
 
 /** Fields that hold a number as typed. Each has the name of its entry field, so that schema errors map to it. */
 export const numberFieldNames = ['valueNum', 'systolic', 'diastolic', 'pulse', 'durationMin'] as const;

@@ -1,10 +1,10 @@
 import compact from 'lodash/compact';
 
-import type { Aggregation } from './statistics';
-
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { i18n } from '@/lib/i18n';
 import type { Settings } from '@/schemas/settings/settings';
+
+import type { Aggregation } from './statistics';
 
 export type DisplayUnits = Pick<Settings, 'weightUnit' | 'clockFormat'>;
 

@@ -2,14 +2,14 @@ import partition from 'lodash/partition';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import { formatShortDay } from '../dates/dateLabels';
-import { DAY_FORMAT, type DayRange, isDayInRange } from '../dates/days';
-import { getYear } from '../dates/months';
-
 import { dayjs } from '@/lib/dayjs';
 import { i18n } from '@/lib/i18n';
 import type { Day } from '@/schemas/fields';
 import type { Anniversary } from '@/schemas/log/anniversary';
+
+import { formatShortDay } from '../dates/dateLabels';
+import { DAY_FORMAT, type DayRange, isDayInRange } from '../dates/days';
+import { getYear } from '../dates/months';
 
 export interface AnniversaryOccurrence {
     anniversary: Anniversary;

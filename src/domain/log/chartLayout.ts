@@ -3,15 +3,15 @@ import range from 'lodash/range';
 import round from 'lodash/round';
 import unzip from 'lodash/unzip';
 
+import { DAY_MS } from '@/constants/time';
+import { formatNumber } from '@/lib/numbers';
+import type { Day } from '@/schemas/fields';
+
 import { addDays, countDaysBetween, type DayRange } from '../dates/days';
 import { encodeWallTime } from '../dates/timeZones';
 
 import type { Metric } from './Metric';
 import type { Sample } from './statistics';
-
-import { DAY_MS } from '@/constants/time';
-import { formatNumber } from '@/lib/numbers';
-import type { Day } from '@/schemas/fields';
 
 const TARGET_INTERVAL_COUNT = 4;
 

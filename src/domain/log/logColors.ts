@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
 
-import { getDefaultCategoryId } from '../settings/defaultCategories';
-
 import { palette } from '@/constants/palette';
 import type { LogType } from '@/schemas/log/logType';
+
+import { getDefaultCategoryId } from '../settings/defaultCategories';
 
 export const ANNIVERSARY_COLOR = palette.red;
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import type { LogFormValues, LogTypeRule } from './LogTypeRule';
-import { logTypeRules } from './logTypeRules';
-
 import type { Day } from '@/schemas/fields';
 import { type LogEntry, type LogEntryOf, logEntrySchema } from '@/schemas/log/logEntry';
 import type { LogType } from '@/schemas/log/logType';
+
+import type { LogFormValues, LogTypeRule } from './LogTypeRule';
+import { logTypeRules } from './logTypeRules';
 
 /** What an entry form opens on. */
 export interface LogFormTarget<Type extends LogType = LogType> {

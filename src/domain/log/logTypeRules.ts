@@ -1,3 +1,6 @@
+import type { LogEntry, LogEntryOf } from '@/schemas/log/logEntry';
+import type { LogType, MetricType } from '@/schemas/log/logType';
+
 import { moodMetric } from '../diary/moodMetric';
 
 import type { LogTypeRule, MeasuredFields } from './LogTypeRule';
@@ -9,9 +12,6 @@ import { stepsRule } from './rules/stepsRule';
 import { convertWeight, weightRule } from './rules/weightRule';
 import { workoutRule } from './rules/workoutRule';
 import { aggregateReadings, type Sample } from './statistics';
-
-import type { LogEntry, LogEntryOf } from '@/schemas/log/logEntry';
-import type { LogType, MetricType } from '@/schemas/log/logType';
 
 export const logTypeRules: { [Type in LogType]: LogTypeRule<Type> } = {
     weight: weightRule,

@@ -4,9 +4,9 @@ import round from 'lodash/round';
 import sum from 'lodash/sum';
 import unzip from 'lodash/unzip';
 
-import { addDays, type DayRange } from '../dates/days';
-
 import type { Day, Time } from '@/schemas/fields';
+
+import { addDays, type DayRange } from '../dates/days';
 
 /** One point of a chart. */
 export interface Sample {

@@ -1,8 +1,8 @@
-import type { DisplayUnits, ValuePart } from './Metric';
-import { buildSamples, describeLogEntry, getEntryReading, logTypeRules } from './logTypeRules';
-
 import type { Day } from '@/schemas/fields';
 import type { LogEntry } from '@/schemas/log/logEntry';
+
+import type { DisplayUnits, ValuePart } from './Metric';
+import { buildSamples, describeLogEntry, getEntryReading, logTypeRules } from './logTypeRules';
 
 export interface RecentSummary {
     /** The day of the latest entry. */

@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDisplayUnits } from './useDisplayUnits';
-
 import type { Transaction } from '@/database/Database';
 import { saveLogEntry } from '@/database/log/logEntryRepository';
 import { deleteRecords } from '@/database/records/recordWrites';
@@ -15,6 +13,8 @@ import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { useNewRecordId } from '@/hooks/records/useNewRecordId';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { LogEntry } from '@/schemas/log/logEntry';
+
+import { useDisplayUnits } from './useDisplayUnits';
 
 export type LogFormControl = Control<LogFormValues, unknown, LogEntry>;
 

@@ -1,5 +1,3 @@
-import { useDisplayUnits } from './useDisplayUnits';
-
 import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
 import { logEntryTable } from '@/database/log/logEntryTable';
 import type { DayRange } from '@/domain/dates/days';
@@ -9,6 +7,8 @@ import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useToday } from '@/hooks/useClock';
 import type { MetricType } from '@/schemas/log/logType';
 import { loadSamples } from '@/services/log/logQueries';
+
+import { useDisplayUnits } from './useDisplayUnits';
 
 /** A metric over the days that end today. */
 export interface MetricWindow {

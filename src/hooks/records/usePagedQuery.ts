@@ -2,9 +2,9 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { useState } from 'react';
 
-import { useDatabaseQuery } from './useDatabaseQuery';
-
 import type { Orm } from '@/database/Database';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
 
 interface PagedQueryOptions<Item> {
     queryKey: QueryKey;

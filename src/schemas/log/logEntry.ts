@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { type Day, daySchema, idSchema, instantSchema, shortTextSchema, timeSchema } from '../fields';
-import { weightUnits } from '../settings/settings';
-
-import type { LogType } from './logType';
-
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { isValidTimeZone } from '@/domain/dates/timeZones';
 import { deriveId } from '@/domain/records/deriveId';
 import { i18n } from '@/lib/i18n';
+
+import { type Day, daySchema, idSchema, instantSchema, shortTextSchema, timeSchema } from '../fields';
+import { weightUnits } from '../settings/settings';
+
+import type { LogType } from './logType';
 
 export const workoutKinds = ['walk', 'run', 'cycle', 'swim', 'strength', 'yoga', 'sport', 'other'] as const;
 export type WorkoutKind = (typeof workoutKinds)[number];

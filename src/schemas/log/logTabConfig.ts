@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema } from '../fields';
-
 import { deriveId } from '@/domain/records/deriveId';
+
+import { idSchema } from '../fields';
 
 /** There is one configuration, which every device shares. */
 export const LOG_TAB_CONFIG_ID = deriveId('logTabConfig');

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { type Day, daySchema, idSchema } from '../fields';
-
 import { deriveId } from '@/domain/records/deriveId';
+
+import { type Day, daySchema, idSchema } from '../fields';
 
 export const attendanceStatuses = ['present', 'late', 'absent', 'excused'] as const;
 export type AttendanceStatus = (typeof attendanceStatuses)[number];

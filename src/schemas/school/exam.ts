@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { MINUTES_PER_DAY } from '@/constants/time';
+import { i18n } from '@/lib/i18n';
+
 import { daySchema, idSchema, shortTextSchema, titleSchema } from '../fields';
 
 import { subjectSchema } from './subject';
-
-import { MINUTES_PER_DAY } from '@/constants/time';
-import { i18n } from '@/lib/i18n';
 
 const examItemSchema = z.object({ text: titleSchema, packed: z.boolean() });
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { i18n } from '@/lib/i18n';
+
 import { colorSchema, idSchema, shortTextSchema, weekdaySchema } from '../fields';
 
 import { subjectSchema } from './subject';
 import { MAX_PERIODS_PER_DAY, timeSpanSchema } from './timetable';
-
-import { i18n } from '@/lib/i18n';
 
 export const weekLetters = ['A', 'B'] as const;
 export type WeekLetter = (typeof weekLetters)[number];

@@ -1,6 +1,6 @@
-import { shortTextSchema } from '../fields';
-
 import { i18n } from '@/lib/i18n';
+
+import { shortTextSchema } from '../fields';
 
 export const subjectSchema = shortTextSchema
     .trim()

@@ -17,6 +17,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { sizes, spacing } from '@/constants/layout';
 import { useIsPremium } from '@/hooks/premium/usePremium';
 import { useAppServices } from '@/hooks/useAppServices';
+import { joinDetails } from '@/lib/joinDetails';
 import type { Plan } from '@/schemas/premium/entitlement';
 import type { PurchaseOutcome } from '@/services/premium/Purchases';
 
@@ -38,8 +39,9 @@ export function PremiumScreen() {
     } = useMutation({ mutationFn: (request: () => Promise<PurchaseOutcome>) => request() });
 
     const products = productsQuery.isFetching ? undefined : productsQuery.data;
-    const offeredPlans = Array.isArray(products) && !isPremium ? products.map(({ plan }) => plan) : [];
-    const selectedPlan = offeredPlans.includes(chosenPlan) ? chosenPlan : offeredPlans[0];
+    const offeredProducts = Array.isArray(products) && !isPremium ? products : [];
+    const selectedProduct = offeredProducts.find(({ plan }) => plan === chosenPlan) ?? offeredProducts[0];
+    const selectedPlan = selectedProduct?.plan;
 
     const footer = (
         <ScreenFooter>
@@ -48,6 +50,15 @@ export function PremiumScreen() {
                     isError={outcome === 'failed' || outcome === 'timedOut'}
                     text={t(`premium.outcomes.${outcome}`)}
                 />
+            )}
+            {selectedProduct && (
+                <Text
+                    variant="secondary"
+                    tone="textMuted"
+                    style={styles.centered}
+                >
+                    {joinDetails(selectedProduct.price, t(`premium.terms.${selectedProduct.plan}`))}
+                </Text>
             )}
             {selectedPlan && (
                 <Button

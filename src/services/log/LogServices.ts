@@ -1,10 +1,10 @@
+import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
+
 import type { AreaServices, CoreServices } from '../CoreServices';
 import type { SyncServices } from '../sync/SyncServices';
 
 import { createStepImport, type StepImport } from './StepImport';
 import { addPhotos, type PhotoDetails } from './addPhotos';
-
-import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
 
 export interface LogServices extends AreaServices {
     stepImport: StepImport;

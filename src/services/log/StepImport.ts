@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
+import { logError } from '@/lib/logError';
+import { loadPersistedStore } from '@/stores/loadPersistedStore';
+
 import type { CoreServices } from '../CoreServices';
 
 import { importSteps } from './importSteps';
-
-import { logError } from '@/lib/logError';
-import { loadPersistedStore } from '@/stores/loadPersistedStore';
 
 export interface StepImport {
     store: StoreApi<{ isEnabled: boolean }>;

@@ -1,10 +1,10 @@
-import type { MediaLibrary } from '../sync/media/MediaLibrary';
-
 import type { Database } from '@/database/Database';
 import { saveRecords } from '@/database/records/recordWrites';
 import { logError } from '@/lib/logError';
 import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
 import type { LogEntryOf } from '@/schemas/log/logEntry';
+
+import type { MediaLibrary } from '../sync/media/MediaLibrary';
 
 export type PhotoDetails = Pick<LogEntryOf<'photo'>, 'day' | 'time' | 'note'>;
 

@@ -1,11 +1,11 @@
-import type { CalendarItemProvider } from '../calendar/CalendarItemProvider';
-
 import { listAnniversariesNearRange } from '@/database/log/anniversaryRepository';
 import { anniversaryTable } from '@/database/log/anniversaryTable';
 import { buildAllDayPosition, LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import { listAnniversaryOccurrences } from '@/domain/log/anniversaries';
 import { ANNIVERSARY_COLOR } from '@/domain/log/logColors';
 import { i18n } from '@/lib/i18n';
+
+import type { CalendarItemProvider } from '../calendar/CalendarItemProvider';
 
 export const anniversaryProvider: CalendarItemProvider = {
     tables: [anniversaryTable],

@@ -1,12 +1,12 @@
 import sortBy from 'lodash/sortBy';
 
-import type { DayMarkerProvider } from '../calendar/DayMarkerProvider';
-
 import { UNCATEGORIZED_COLOR } from '@/constants/palette';
 import { listLoggedTypesByDay } from '@/database/log/logEntryRepository';
 import { logEntryTable } from '@/database/log/logEntryTable';
 import { getLogCategoryId } from '@/domain/log/logColors';
 import { logTypes } from '@/schemas/log/logType';
+
+import type { DayMarkerProvider } from '../calendar/DayMarkerProvider';
 
 export const logMarkerProvider: DayMarkerProvider = {
     tables: [logEntryTable],

@@ -1,11 +1,11 @@
-import { buildLogEntry, metricUnits } from '../../support/logBuilders';
-
 import { listDays } from '@/domain/dates/days';
 import { type HealthReport, listPressureAverages } from '@/domain/log/report/healthReport';
 import { renderReportHtml } from '@/domain/log/report/renderReportHtml';
 import { getWindowRange } from '@/domain/log/statistics';
 import type { Time } from '@/schemas/fields';
 import type { LogEntry } from '@/schemas/log/logEntry';
+
+import { buildLogEntry, metricUnits } from '../../support/logBuilders';
 
 function buildReport(bloodPressure: LogEntry[], weight: LogEntry[] = []): HealthReport {
     return { range: getWindowRange('2027-01-14', 120), entries: { bloodPressure, weight } };

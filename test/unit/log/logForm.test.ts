@@ -1,9 +1,9 @@
-import { buildLogEntry, metricUnits, parseLogForm } from '../../support/logBuilders';
-
 import type { LogFormValues } from '@/domain/log/LogTypeRule';
 import { buildLogFormValues } from '@/domain/log/logForm';
 import { describeLogEntry, formatEntryValue } from '@/domain/log/logTypeRules';
 import type { LogType } from '@/schemas/log/logType';
+
+import { buildLogEntry, metricUnits, parseLogForm } from '../../support/logBuilders';
 
 function getFirstError(type: LogType, values: Partial<LogFormValues>) {
     const issue = parseLogForm(type, values).error?.issues[0];

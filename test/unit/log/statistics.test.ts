@@ -1,6 +1,3 @@
-import { buildDiaryEntry, buildLogEntry, metricUnits } from '../../support/logBuilders';
-import { openTestDatabase, type TestRecords } from '../../support/openTestDatabase';
-
 import { calculateTicks, findNearestSampleIndex, layOutChart } from '@/domain/log/chartLayout';
 import { metrics } from '@/domain/log/logTypeRules';
 import { buildStepsEntry } from '@/domain/log/rules/stepsRule';
@@ -10,6 +7,9 @@ import type { Day } from '@/schemas/fields';
 import type { LogEntry } from '@/schemas/log/logEntry';
 import type { MetricType } from '@/schemas/log/logType';
 import { loadSamples } from '@/services/log/logQueries';
+
+import { buildDiaryEntry, buildLogEntry, metricUnits } from '../../support/logBuilders';
+import { openTestDatabase, type TestRecords } from '../../support/openTestDatabase';
 
 const week = getWindowRange('2027-01-14', 7);
 

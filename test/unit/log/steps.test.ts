@@ -1,11 +1,11 @@
-import { createTestPlatform } from '../../support/createTestPlatform';
-import { openTestDatabase } from '../../support/openTestDatabase';
-
 import { listEntryHistory, saveLogEntry } from '@/database/log/logEntryRepository';
 import { deleteRecords } from '@/database/records/recordWrites';
 import { buildStepsEntry } from '@/domain/log/rules/stepsRule';
 import type { LogEntry } from '@/schemas/log/logEntry';
 import { importSteps } from '@/services/log/importSteps';
+
+import { createTestPlatform } from '../../support/createTestPlatform';
+import { openTestDatabase } from '../../support/openTestDatabase';
 
 const clockState = { today: '2027-01-14', time: '09:41', timeZone: 'America/New_York' };
 

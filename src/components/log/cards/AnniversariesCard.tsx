@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AnniversaryRow } from '../anniversaries/AnniversaryRow';
-
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ANNIVERSARY_COLOR } from '@/domain/log/logColors';
 import { useAnniversaryGroups } from '@/hooks/log/useAnniversaryGroups';
+
+import { AnniversaryRow } from '../anniversaries/AnniversaryRow';
 
 export function AnniversariesCard() {
     const { t } = useTranslation();

@@ -3,11 +3,6 @@ import { Fragment, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnniversariesCard } from './AnniversariesCard';
-import { MeasurementCard } from './MeasurementCard';
-import { PhotosCard } from './PhotosCard';
-import { WorkoutCard } from './WorkoutCard';
-
 import { DiarySummaryCard } from '@/components/diary/DiarySummaryCard';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,6 +11,11 @@ import { palette } from '@/constants/palette';
 import type { LogCardType } from '@/domain/log/logCards';
 import type { Day } from '@/schemas/fields';
 import type { LogType } from '@/schemas/log/logType';
+
+import { AnniversariesCard } from './AnniversariesCard';
+import { MeasurementCard } from './MeasurementCard';
+import { PhotosCard } from './PhotosCard';
+import { WorkoutCard } from './WorkoutCard';
 
 interface LogCardGridProps {
     cardTypes: LogCardType[];

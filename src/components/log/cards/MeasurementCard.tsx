@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { LogTypeIcon } from '../LogTypeIcon';
-import { ValueText } from '../ValueText';
-
-import { Sparkline } from './Sparkline';
-
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -20,6 +15,11 @@ import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 import type { LogEntry } from '@/schemas/log/logEntry';
 import type { LogType } from '@/schemas/log/logType';
+
+import { LogTypeIcon } from '../LogTypeIcon';
+import { ValueText } from '../ValueText';
+
+import { Sparkline } from './Sparkline';
 
 const SPARKLINE_SAMPLE_COUNT = 7;
 const MIN_WIDTH = 130;

@@ -2,9 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { logTypeViews } from '../logTypeViews';
-import { PhotoStrip } from '../photos/PhotoStrip';
-
 import { RowCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,6 +10,9 @@ import { spacing } from '@/constants/layout';
 import { useLogColor } from '@/hooks/log/useLogColor';
 import { useRecentEntries } from '@/hooks/log/useLogEntries';
 import type { Day } from '@/schemas/fields';
+
+import { logTypeViews } from '../logTypeViews';
+import { PhotoStrip } from '../photos/PhotoStrip';
 
 const PREVIEW_COUNT = 8;
 

@@ -1,8 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 
-import { logTypeViews } from '../logTypeViews';
-
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { DAYS_PER_WEEK } from '@/constants/time';
@@ -15,6 +13,8 @@ import { useToday } from '@/hooks/useClock';
 import { joinDetails } from '@/lib/joinDetails';
 import type { Day } from '@/schemas/fields';
 import type { LogEntryOf } from '@/schemas/log/logEntry';
+
+import { logTypeViews } from '../logTypeViews';
 
 export function WorkoutCard({ day, onPress }: { day: Day; onPress: () => void }) {
     const { t } = useTranslation();

@@ -2,11 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { logTypeViews } from '../logTypeViews';
-
-import { LogSheetHeader } from './LogSheetHeader';
-import { PreviousEntryLine } from './PreviousEntryLine';
-
 import { DateField } from '@/components/ui/DateField';
 import { FormTimeField } from '@/components/ui/FormPickerFields';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -15,6 +10,11 @@ import { SheetFormButtons } from '@/components/ui/SheetFormButtons';
 import type { LogFormTarget } from '@/domain/log/logForm';
 import { useLogEntryForm } from '@/hooks/log/useLogEntryForm';
 import { useConfirmDiscard } from '@/hooks/ui/useConfirmDiscard';
+
+import { logTypeViews } from '../logTypeViews';
+
+import { LogSheetHeader } from './LogSheetHeader';
+import { PreviousEntryLine } from './PreviousEntryLine';
 
 export function LogEntryForm({ target, onClose }: { target: LogFormTarget; onClose: () => void }) {
     const { t } = useTranslation();

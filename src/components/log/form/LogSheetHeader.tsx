@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LogTypeIcon } from '../LogTypeIcon';
-
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import type { LogType } from '@/schemas/log/logType';
+
+import { LogTypeIcon } from '../LogTypeIcon';
 
 /** The type's icon and name, followed by the date and time fields in `children`. */
 export function LogSheetHeader({ type, children }: { type: LogType; children: ReactNode }) {

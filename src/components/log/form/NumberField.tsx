@@ -3,13 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { LogFieldsProps } from './LogFieldsProps';
-import { ValueBox } from './ValueBox';
-
 import { TextInput } from '@/components/ui/TextInput';
 import { sizes } from '@/constants/layout';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { type NumberFieldName, numberFieldNames } from '@/domain/log/LogTypeRule';
+
+import type { LogFieldsProps } from './LogFieldsProps';
+import { ValueBox } from './ValueBox';
 
 interface NumberFieldProps extends LogFieldsProps {
     name: NumberFieldName;

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { radii } from '@/constants/layout';
+
 import { PhotoImage } from '../photos/PhotoImage';
 
 import type { LogFieldsProps } from './LogFieldsProps';
-
-import { radii } from '@/constants/layout';
 
 export function PhotoFields({ control }: LogFieldsProps) {
     const photoKey = useWatch({ control, name: 'photoKey' });

@@ -2,9 +2,6 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { LogFieldsProps } from './LogFieldsProps';
-import { ValueBox, ValueBoxRow } from './ValueBox';
-
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
 import { sizes, spacing } from '@/constants/layout';
@@ -12,6 +9,9 @@ import { formatDuration } from '@/domain/dates/dateLabels';
 import { calculateSleepSpan } from '@/domain/log/rules/sleepRule';
 import type { LogFormControl } from '@/hooks/log/useLogEntryForm';
 import { useTimeFormatter } from '@/hooks/settings/useTimeFormatter';
+
+import type { LogFieldsProps } from './LogFieldsProps';
+import { ValueBox, ValueBoxRow } from './ValueBox';
 
 function SleepTimeField({
     control,

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { LogFieldsProps } from './LogFieldsProps';
-import { NumberField } from './NumberField';
-import { ValueBoxRow } from './ValueBox';
-
 import { RowCard } from '@/components/ui/Card';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useStepImport } from '@/hooks/log/useStepImport';
+
+import type { LogFieldsProps } from './LogFieldsProps';
+import { NumberField } from './NumberField';
+import { ValueBoxRow } from './ValueBox';
 
 export function StepsFields(props: LogFieldsProps) {
     const { t } = useTranslation();

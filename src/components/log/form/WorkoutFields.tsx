@@ -1,14 +1,16 @@
+import uniq from 'lodash/uniq';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
-import type { LogFieldsProps } from './LogFieldsProps';
-import { NumberField } from './NumberField';
-import { ValueBoxRow } from './ValueBox';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { IconName } from '@/components/ui/Icon';
 import { type WorkoutKind, workoutKinds } from '@/schemas/log/logEntry';
+
+import type { LogFieldsProps } from './LogFieldsProps';
+import { NumberField } from './NumberField';
+import { ValueBoxRow } from './ValueBox';
 
 const workoutIcons: Record<WorkoutKind, IconName> = {
     walk: 'walk',
@@ -24,10 +26,15 @@ const workoutIcons: Record<WorkoutKind, IconName> = {
 export function WorkoutFields(props: LogFieldsProps) {
     const { t } = useTranslation();
     const { field } = useController({ control: props.control, name: 'workoutKind' });
+    // The row scrolls, so the initial kind comes first to be visible.
+    const [orderedKinds] = useState(() => uniq([field.value, ...workoutKinds]));
     return (
         <>
-            <ChipRow label={t('log.form.workoutKind')}>
-                {workoutKinds.map((kind) => (
+            <ChipRow
+                isScrollable
+                label={t('log.form.workoutKind')}
+            >
+                {orderedKinds.map((kind) => (
                     <Chip
                         key={kind}
                         icon={workoutIcons[kind]}

@@ -3,8 +3,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { LogSheetHeader } from '../form/LogSheetHeader';
-
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormDateField } from '@/components/ui/FormPickerFields';
@@ -15,6 +13,8 @@ import { useAddPhotos } from '@/hooks/log/useAddPhotos';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { PhotoPicker } from '@/platform/photos/PhotoPicker';
 import { type Day, daySchema, shortTextSchema } from '@/schemas/fields';
+
+import { LogSheetHeader } from '../form/LogSheetHeader';
 
 const detailsSchema = z.object({ day: daySchema, note: shortTextSchema });
 

@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { PhotoThumbnail } from './PhotoThumbnail';
-
 import { useEntriesOfDay } from '@/hooks/log/useLogEntries';
 import type { Day } from '@/schemas/fields';
 import type { LogEntryOf } from '@/schemas/log/logEntry';
+
+import { PhotoThumbnail } from './PhotoThumbnail';
 
 export function PhotoStrip({ photos }: { photos: LogEntryOf<'photo'>[] }) {
     if (photos.length === 0) {

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { PhotoImage } from './PhotoImage';
-
 import { ANIMATION_DURATION_MS } from '@/constants/layout';
+
+import { PhotoImage } from './PhotoImage';
 
 /** A photo that a pinch magnifies around the fingers until they lift. */
 export function ZoomablePhoto({ photoKey }: { photoKey: string }) {

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { logTypeViews } from '../logTypeViews';
-
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -9,6 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { type HealthReport, listPressureAverages, reportTypes } from '@/domain/log/report/healthReport';
 import { useDisplayUnits } from '@/hooks/log/useDisplayUnits';
 import { joinDetails } from '@/lib/joinDetails';
+
+import { logTypeViews } from '../logTypeViews';
 
 /** What the report will contain. */
 export function ReportSummary({ report }: { report: HealthReport }) {

@@ -2,8 +2,6 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LineChart } from './LineChart';
-
 import { Card } from '@/components/ui/Card';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { IconSquare } from '@/components/ui/IconSquare';
@@ -19,6 +17,8 @@ import { useLogColor } from '@/hooks/log/useLogColor';
 import type { MetricWindow } from '@/hooks/log/useMetricWindow';
 import { useToday } from '@/hooks/useClock';
 import { joinDetails } from '@/lib/joinDetails';
+
+import { LineChart } from './LineChart';
 
 export function ChartCard({ metricWindow }: { metricWindow: MetricWindow }) {
     const { metricType, dayCount, dayRange, samples, summary } = metricWindow;

@@ -2,12 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LogEntrySheet } from '../form/LogEntrySheet';
-
-import { ChartCard } from './ChartCard';
-import { HistoryRow } from './HistoryRow';
-import { SummaryTiles } from './SummaryTiles';
-
 import { RowCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -25,6 +19,12 @@ import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { useToday } from '@/hooks/useClock';
 import { type MetricType, metricTypes } from '@/schemas/log/logType';
 import type { LogFormRequest } from '@/services/log/logQueries';
+
+import { LogEntrySheet } from '../form/LogEntrySheet';
+
+import { ChartCard } from './ChartCard';
+import { HistoryRow } from './HistoryRow';
+import { SummaryTiles } from './SummaryTiles';
 
 const HISTORY_PAGE_SIZE = 50;
 

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ValueText } from '../ValueText';
-
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
@@ -10,6 +8,8 @@ import { metrics } from '@/domain/log/logTypeRules';
 import { summaryFigures } from '@/domain/log/statistics';
 import { useDisplayUnits } from '@/hooks/log/useDisplayUnits';
 import type { MetricWindow } from '@/hooks/log/useMetricWindow';
+
+import { ValueText } from '../ValueText';
 
 /** Below this width, "124/79" and "7 h 40 min" fit a tile only at the smaller size. */
 const LARGE_VALUE_MIN_WIDTH = 380;

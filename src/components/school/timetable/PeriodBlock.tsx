@@ -12,6 +12,7 @@ import { getTint } from '@/lib/colors';
 import { joinDetails } from '@/lib/joinDetails';
 import type { Period } from '@/schemas/school/period';
 
+const NARROW_COLUMN_WIDTH = 48;
 const REGULAR_COLUMN_WIDTH = 56;
 const WIDE_COLUMN_WIDTH = 84;
 
@@ -27,7 +28,7 @@ interface PeriodBlockProps {
 
 function getTextLayout(columnWidth: number): { variant: TextVariant; paddingHorizontal: number } {
     if (columnWidth < REGULAR_COLUMN_WIDTH) {
-        return { variant: 'cell', paddingHorizontal: 2 };
+        return { variant: 'cell', paddingHorizontal: columnWidth < NARROW_COLUMN_WIDTH ? 2 : 4 };
     }
     return columnWidth < WIDE_COLUMN_WIDTH
         ? { variant: 'caption', paddingHorizontal: 5 }

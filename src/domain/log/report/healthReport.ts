@@ -1,11 +1,11 @@
+import { i18n } from '@/lib/i18n';
+import type { LogEntry } from '@/schemas/log/logEntry';
+
 import type { DayRange } from '../../dates/days';
 import { formatTimeSpan } from '../../dates/formatTimeSpan';
 import type { DisplayUnits } from '../Metric';
 import { buildSamples } from '../logTypeRules';
 import { summarizeSamples } from '../statistics';
-
-import { i18n } from '@/lib/i18n';
-import type { LogEntry } from '@/schemas/log/logEntry';
 
 export const reportTypes = ['bloodPressure', 'weight'] as const;
 export type ReportType = (typeof reportTypes)[number];

@@ -1,18 +1,18 @@
 import escape from 'lodash/escape';
 
-import { type DisplayUnits, joinValueParts } from '../Metric';
-import { buildSamples, describeLogEntry, formatEntryValue, metrics } from '../logTypeRules';
-import { summarizeSamples, summaryFigures } from '../statistics';
-
-import { type HealthReport, listPressureAverages, type ReportType, reportTypes } from './healthReport';
-import { renderChartSvg } from './renderChartSvg';
-
 import { palette } from '@/constants/palette';
 import { lightTheme } from '@/constants/theme';
 import { dayjs } from '@/lib/dayjs';
 import { i18n } from '@/lib/i18n';
 import { joinDetails } from '@/lib/joinDetails';
 import type { Day } from '@/schemas/fields';
+
+import { type DisplayUnits, joinValueParts } from '../Metric';
+import { buildSamples, describeLogEntry, formatEntryValue, metrics } from '../logTypeRules';
+import { summarizeSamples, summaryFigures } from '../statistics';
+
+import { type HealthReport, listPressureAverages, type ReportType, reportTypes } from './healthReport';
+import { renderChartSvg } from './renderChartSvg';
 
 const { colors } = lightTheme;
 

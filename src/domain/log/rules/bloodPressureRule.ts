@@ -1,9 +1,9 @@
-import { formatTime } from '../../dates/dateLabels';
-import type { LogTypeRule } from '../LogTypeRule';
-
 import { i18n } from '@/lib/i18n';
 import { joinDetails } from '@/lib/joinDetails';
 import { parseInteger } from '@/lib/numbers';
+
+import { formatTime } from '../../dates/dateLabels';
+import type { LogTypeRule } from '../LogTypeRule';
 
 export const bloodPressureRule: LogTypeRule<'bloodPressure'> = {
     aggregation: 'eachReading',

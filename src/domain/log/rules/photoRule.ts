@@ -1,7 +1,7 @@
+import { i18n } from '@/lib/i18n';
+
 import { formatTime } from '../../dates/dateLabels';
 import type { LogTypeRule } from '../LogTypeRule';
-
-import { i18n } from '@/lib/i18n';
 
 /** A photo measures nothing, so it has no series and no chart. */
 export const photoRule: LogTypeRule<'photo'> = {

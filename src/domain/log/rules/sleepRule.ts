@@ -1,13 +1,13 @@
+import { MINUTE_MS, MINUTES_PER_HOUR } from '@/constants/time';
+import { i18n } from '@/lib/i18n';
+import type { Day } from '@/schemas/fields';
+import type { LogEntryOf } from '@/schemas/log/logEntry';
+
 import { addDays } from '../../dates/days';
 import { formatTimeSpan } from '../../dates/formatTimeSpan';
 import { convertInstantToLocal, convertLocalToInstant } from '../../dates/timeZones';
 import type { LogFormValues, LogTypeRule } from '../LogTypeRule';
 import { formatDurationParts } from '../Metric';
-
-import { MINUTE_MS, MINUTES_PER_HOUR } from '@/constants/time';
-import { i18n } from '@/lib/i18n';
-import type { Day } from '@/schemas/fields';
-import type { LogEntryOf } from '@/schemas/log/logEntry';
 
 const NIGHT_TIMES = { bedTime: '23:00', time: '07:00' };
 const NAP_TIMES = { bedTime: '14:00', time: '14:30' };

@@ -1,9 +1,9 @@
-import type { LogTypeRule } from '../LogTypeRule';
-
 import { i18n } from '@/lib/i18n';
 import { formatNumber, parseInteger } from '@/lib/numbers';
 import type { Day } from '@/schemas/fields';
 import { getDailyTotalId, type LogEntryOf, type LogSource } from '@/schemas/log/logEntry';
+
+import type { LogTypeRule } from '../LogTypeRule';
 
 export function buildStepsEntry(day: Day, stepCount: number, source: LogSource): LogEntryOf<'steps'> {
     const id = getDailyTotalId('steps', day, source);

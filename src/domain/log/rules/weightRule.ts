@@ -1,16 +1,16 @@
 import round from 'lodash/round';
 import sum from 'lodash/sum';
 
+import { DAYS_PER_WEEK } from '@/constants/time';
+import { i18n } from '@/lib/i18n';
+import { formatNumber, parseDecimal } from '@/lib/numbers';
+import type { WeightUnit } from '@/schemas/settings/settings';
+
 import { formatTime } from '../../dates/dateLabels';
 import { addDays, isDayInRange } from '../../dates/days';
 import type { LogTypeRule } from '../LogTypeRule';
 import { type DisplayUnits, joinValueParts, type ValuePart } from '../Metric';
 import { getWindowRange, type Sample } from '../statistics';
-
-import { DAYS_PER_WEEK } from '@/constants/time';
-import { i18n } from '@/lib/i18n';
-import { formatNumber, parseDecimal } from '@/lib/numbers';
-import type { WeightUnit } from '@/schemas/settings/settings';
 
 const KILOGRAMS_PER_POUND = 0.45359237;
 

@@ -1,10 +1,10 @@
-import { formatTime } from '../../dates/dateLabels';
-import type { LogTypeRule } from '../LogTypeRule';
-import { formatDurationParts } from '../Metric';
-
 import { i18n } from '@/lib/i18n';
 import { joinDetails } from '@/lib/joinDetails';
 import { parseInteger } from '@/lib/numbers';
+
+import { formatTime } from '../../dates/dateLabels';
+import type { LogTypeRule } from '../LogTypeRule';
+import { formatDurationParts } from '../Metric';
 
 export const workoutRule: LogTypeRule<'workout'> = {
     aggregation: 'dailyTotal',
