@@ -9,11 +9,12 @@ import { buildEmptyDayPage } from '@/schemas/calendar/dayPage';
 import type { Stroke } from '@/schemas/ink/inkDocument';
 
 import { createTestPlatform, type TestPlatform } from '../support/createTestPlatform';
+import { createTestServer } from '../support/createTestServer';
 import { drawLine, layOutInkPage, sendTouch, TABLET_SIZE } from '../support/inkInteractions';
 import { pressButton, pressControl, setSwitch } from '../support/interactions';
 import { buildStroke, storeInkFile } from '../support/noteBuilders';
 import { openTestDatabase } from '../support/openTestDatabase';
-import { renderApp } from '../support/renderApp';
+import { renderApp, restartApp } from '../support/renderApp';
 
 const path = '/day/2027-01-14?segment=page';
 const emptyPage = buildEmptyDayPage('2027-01-14');
@@ -171,6 +172,21 @@ describe('stored ink', () => {
         await screen.findByText('Handwriting is on its way');
 
         expect(screen.queryByRole('button', { name: 'Eraser' })).toBeNull();
+    });
+
+    it('can be drawn on after a restart while its upload is failing', async () => {
+        const platform = await (await createTestServer()).createSignedInDevice();
+        platform.network.setOnline(false);
+        await renderApp({ path, platform, windowSize: TABLET_SIZE });
+        await layOutInkPage();
+        await drawLine(10);
+        await screen.findByText('Saved');
+        await restartApp(platform, path);
+        await layOutInkPage();
+
+        await drawLine(80);
+
+        await expectPageLabel('Handwriting, 2 strokes');
     });
 
     it('gains the strokes of a merged conflict', async () => {

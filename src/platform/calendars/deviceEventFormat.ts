@@ -1,7 +1,7 @@
-import { type ExpoCalendarEvent, Frequency, type RecurrenceRule } from 'expo-calendar';
+import { type ExpoCalendarEvent, type RecurrenceRule } from 'expo-calendar';
 import { Platform } from 'react-native';
 
-import { DAYS_PER_WEEK, SECOND_MS } from '@/constants/time';
+import { SECOND_MS } from '@/constants/time';
 import { addDays } from '@/domain/dates/days';
 import {
     convertEpochToInstant,
@@ -9,10 +9,12 @@ import {
     convertWallTimeToEpoch,
     encodeWallTime
 } from '@/domain/dates/timeZones';
-import { parseRuleParts, parseUntil, type TimeBasis, weekdayCodes } from '@/domain/events/recurrence/ruleParts';
+import { parseRuleParts, type TimeBasis } from '@/domain/events/recurrence/ruleParts';
 import type { ExternalEvent } from '@/domain/externalCalendars/ExternalEvent';
 import { i18n } from '@/lib/i18n';
 import type { EventTiming } from '@/schemas/events/event';
+
+import { convertToEventKitRule } from '../reminders/eventKitRules';
 
 /** iOS stores an all-day event from local midnight; Android stores it from UTC midnight. */
 function getAllDayZone(deviceZone: string): string {
@@ -54,26 +56,13 @@ export function formatDeviceTiming({ allDay, start, end }: EventTiming, timeZone
     };
 }
 
-function formatWeekday(value: string) {
-    // EventKit numbers Sunday as 1.
-    const dayOfTheWeek = ((weekdayCodes.indexOf(value.slice(-2)) + 1) % DAYS_PER_WEEK) + 1;
-    return { dayOfTheWeek, weekNumber: Number(value.slice(0, -2)) };
-}
-
 /** Returns null for a rule that expo-calendar cannot store. On Android it drops every BY part. */
 export function formatDeviceRule(rule: string, basis: TimeBasis): RecurrenceRule | null {
-    const { FREQ, INTERVAL, COUNT, UNTIL, BYDAY, BYMONTHDAY, WKST, ...otherParts } = parseRuleParts(rule);
-    const frequency = Object.values(Frequency).find((name) => name.toUpperCase() === FREQ);
-    if (!frequency || Object.keys(otherParts).length > 0 || (Platform.OS === 'android' && (BYDAY || BYMONTHDAY))) {
+    const parts = parseRuleParts(rule);
+    const { FREQ, INTERVAL, COUNT, UNTIL, BYDAY, BYMONTHDAY, WKST, ...otherParts } = parts;
+    if (Object.keys(otherParts).length > 0 || (Platform.OS === 'android' && (BYDAY || BYMONTHDAY))) {
         return null;
     }
-    const untilZone = basis.allDay ? getAllDayZone(basis.timeZone) : basis.timeZone;
-    return {
-        frequency,
-        interval: Number(INTERVAL ?? 1),
-        ...(COUNT && { occurrence: Number(COUNT) }),
-        ...(UNTIL && { endDate: convertEpochToInstant(convertWallTimeToEpoch(parseUntil(UNTIL, basis), untilZone)) }),
-        ...(BYDAY && { daysOfTheWeek: BYDAY.split(',').map(formatWeekday) }),
-        ...(BYMONTHDAY && { daysOfTheMonth: BYMONTHDAY.split(',').map(Number) })
-    };
+    const timeZone = basis.allDay ? getAllDayZone(basis.timeZone) : basis.timeZone;
+    return convertToEventKitRule(parts, { ...basis, timeZone });
 }

@@ -6,6 +6,8 @@ const statuses = { default: 'undetermined', granted: 'granted', denied: 'denied'
 
 /** Browsers cannot schedule a notification, so these fire from timers while the app is open. */
 export function createSystemNotifier(): Notifier {
+    // A Safari tab on an iPhone has no Notification API.
+    const isSupported = 'Notification' in window;
     const timersById = new Map<string, ReturnType<typeof setTimeout>>();
     const tapListeners = new Set<(path: string) => void>();
 
@@ -33,8 +35,8 @@ export function createSystemNotifier(): Notifier {
     }
 
     return {
-        getPermission: async () => statuses[Notification.permission],
-        requestPermission: async () => statuses[await Notification.requestPermission()],
+        getPermission: async () => (isSupported ? statuses[Notification.permission] : 'denied'),
+        requestPermission: async () => (isSupported ? statuses[await Notification.requestPermission()] : 'denied'),
         listPendingIds: async () => [...timersById.keys()],
         scheduleNotification: async (notification) => showWhenDue(notification),
         async cancelNotification(id) {

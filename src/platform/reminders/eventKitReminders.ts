@@ -1,6 +1,8 @@
 import type { Alarm, ExpoCalendarReminder, ModifiableReminderProperties } from 'expo-calendar';
 
 import { convertEpochToLocal, convertLocalToInstant } from '@/domain/dates/timeZones';
+import { clampToMonthEnd } from '@/domain/reminders/reminderRecurrence';
+import { i18n } from '@/lib/i18n';
 import type { Reminder } from '@/schemas/reminders/reminder';
 
 import type { ReminderChanges } from './ReminderStore';
@@ -25,7 +27,7 @@ export function convertFromEventKit(details: EventKitDetails, timeZone: string):
     return {
         systemId: details.id ?? '',
         storeKind: 'system',
-        title: details.title ?? '',
+        title: details.title?.trim() || i18n.t('notes.untitled'),
         // Other apps can omit the start date, or leave it after the due date.
         startDate: start && (dueDate === null || start.day < dueDate) ? start.day : dueDate,
         dueDate,
@@ -55,7 +57,10 @@ export function convertChangesToEventKit(
     }
     // A monthly rule names the due date's day when it clamps to the end of the month.
     if (dueDate && ('repeatRule' in changes || 'dueDate' in changes)) {
-        update.recurrenceRule = repeatRule === null ? null : convertToEventKitRule(repeatRule, dueDate, timeZone);
+        update.recurrenceRule =
+            repeatRule === null
+                ? null
+                : convertToEventKitRule(clampToMonthEnd(repeatRule, dueDate), { allDay: true, timeZone });
     }
     return update;
 }

@@ -1,39 +1,48 @@
 import { Frequency, type RecurrenceRule } from 'expo-calendar';
 
 import { convertEpochToInstant, convertEpochToWallTime, convertWallTimeToEpoch } from '@/domain/dates/timeZones';
-import { formatRuleParts, formatUntil, parseUntil, weekdayCodes } from '@/domain/events/recurrence/ruleParts';
-import { clampToMonthEnd, SHORTEST_MONTH_LENGTH } from '@/domain/reminders/reminderRecurrence';
-import type { Day } from '@/schemas/fields';
+import {
+    formatRuleParts,
+    formatUntil,
+    parseUntil,
+    type RuleParts,
+    type TimeBasis,
+    weekdayCodes
+} from '@/domain/events/recurrence/ruleParts';
+import { SHORTEST_MONTH_LENGTH } from '@/domain/reminders/reminderRecurrence';
 
 /** EventKit numbers the weekdays from 1, starting with Sunday. */
 const eventKitWeekdayCodes = [...weekdayCodes.slice(-1), ...weekdayCodes.slice(0, -1)];
 
-function parseNumbers(list: string | undefined): number[] | undefined {
-    return list?.split(',').map(Number);
+function parseNumbers(list: string): number[] {
+    return list.split(',').map(Number);
 }
 
-export function convertToEventKitRule(rule: string, anchorDate: Day, timeZone: string): RecurrenceRule {
-    const parts = clampToMonthEnd(rule, anchorDate);
-    const frequency = Object.values(Frequency).find((value) => value.toUpperCase() === parts.FREQ);
+function parseWeekday(selector: string) {
+    return {
+        dayOfTheWeek: eventKitWeekdayCodes.indexOf(selector.slice(-2)) + 1,
+        weekNumber: Number(selector.slice(0, -2))
+    };
+}
+
+/** Returns null for a frequency that EventKit lacks. */
+export function convertToEventKitRule(parts: RuleParts, basis: TimeBasis): RecurrenceRule | null {
+    const { FREQ, INTERVAL, COUNT, UNTIL, BYDAY, BYMONTHDAY, BYMONTH, BYSETPOS } = parts;
+    const frequency = Object.values(Frequency).find((name) => name.toUpperCase() === FREQ);
     if (!frequency) {
-        throw new Error(`EventKit does not support the frequency of rule "${rule}"`);
+        return null;
     }
     return {
         frequency,
-        interval: Number(parts.INTERVAL ?? 1),
-        occurrence: parseNumbers(parts.COUNT)?.[0],
-        endDate:
-            parts.UNTIL &&
-            convertEpochToInstant(
-                convertWallTimeToEpoch(parseUntil(parts.UNTIL, { allDay: true, timeZone }), timeZone)
-            ),
-        daysOfTheWeek: parts.BYDAY?.split(',').map((selector) => ({
-            dayOfTheWeek: eventKitWeekdayCodes.indexOf(selector.slice(-2)) + 1,
-            weekNumber: Number(selector.slice(0, -2))
-        })),
-        daysOfTheMonth: parseNumbers(parts.BYMONTHDAY),
-        monthsOfTheYear: parseNumbers(parts.BYMONTH),
-        setPositions: parseNumbers(parts.BYSETPOS)
+        interval: Number(INTERVAL ?? 1),
+        ...(COUNT && { occurrence: Number(COUNT) }),
+        ...(UNTIL && {
+            endDate: convertEpochToInstant(convertWallTimeToEpoch(parseUntil(UNTIL, basis), basis.timeZone))
+        }),
+        ...(BYDAY && { daysOfTheWeek: BYDAY.split(',').map(parseWeekday) }),
+        ...(BYMONTHDAY && { daysOfTheMonth: parseNumbers(BYMONTHDAY) }),
+        ...(BYMONTH && { monthsOfTheYear: parseNumbers(BYMONTH) }),
+        ...(BYSETPOS && { setPositions: parseNumbers(BYSETPOS) })
     };
 }
 
