@@ -6,6 +6,7 @@ import { captureScreen } from './captureScreen';
 
 test('reminders', async ({ page }) => {
     await openApp(page, '/reminders', ['sample']);
+    await page.getByText('Due today').waitFor();
     await captureScreen(page, 'reminders');
     await getButton(page, /^Put the bins out/).click();
     await captureScreen(page, 'reminder-editor');
@@ -15,8 +16,11 @@ test('reminders', async ({ page }) => {
 
 test('denied permissions', async ({ page }) => {
     await openApp(page, '/reminders', ['permission-denied']);
+    await page.getByText('Allow access in Settings').waitFor();
     await captureScreen(page, 'reminders-denied');
     await openApp(page, '/settings', ['permission-denied']);
+    // On a wide screen this selects the section.
+    await page.getByText('Notifications', { exact: true }).click();
     await page.getByRole('switch', { name: 'Daily prompt to log' }).click();
     await captureScreen(page, 'settings-notifications');
 });

@@ -1,11 +1,8 @@
 import { makeRedirectUri } from 'expo-auth-session';
-import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { getDesktopBridge } from '../desktop/getDesktopBridge';
 import { DESKTOP_AUTH_RETURN_URL, openSystemAuthBrowser } from '../desktop/openSystemAuthBrowser';
-
-// On the web the app also loads in the sign-in popup, where this call hands the result to the opening page.
-maybeCompleteAuthSession();
 
 /** The URL at which the browser returns to this app. */
 export function getAuthReturnUrl(): string {
