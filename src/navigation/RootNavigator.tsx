@@ -18,7 +18,8 @@ import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 const RootStack = createNativeStackNavigator({
-    screenOptions: { headerShown: false },
+    // From iOS 26 a swipe anywhere goes back by default, which would take swipes from pagers and the ink canvas.
+    screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
     layout: ({ children }) => (
         <OverlayHost>
             {children}

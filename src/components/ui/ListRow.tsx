@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Row } from './Row';
 import { Text } from './Text';
 
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { spacing } from '@/constants/layout';
 import type { ThemeColorName } from '@/constants/theme';
@@ -40,6 +41,7 @@ export function ListRow({
     hasChevron = onPress !== undefined
 }: ListRowProps) {
     const { colors } = useTheme();
+    const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
     return (
         <Row
             onPress={onPress}
@@ -58,7 +60,7 @@ export function ListRow({
                         tone={tone}
                     />
                 ))}
-            <View style={styles.content}>
+            <View style={[styles.content, hasLargeText && styles.wrapped]}>
                 <View style={styles.texts}>
                     <Text tone={tone}>{title}</Text>
                     {subtitle ? (
@@ -92,6 +94,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
     content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.small },
+    wrapped: { flexWrap: 'wrap' },
     texts: { flexGrow: 1, flexShrink: 1, minWidth: '18%', paddingVertical: spacing.small },
     value: { flexShrink: 2, paddingVertical: spacing.small, textAlign: 'right' }
 });
