@@ -3,7 +3,6 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { getApiPort } from '../api/apiAddress';
-import type { Scenario } from '../scenarios/scenarios';
 
 /** On a phone, `localhost` is the phone, so the API's host is taken from the address that served the bundle. */
 function deriveApiBaseUrl(): string | undefined {
@@ -15,6 +14,6 @@ function deriveApiBaseUrl(): string | undefined {
     return `http://${hostname}:${getApiPort(Number(port))}`;
 }
 
-export function createSyncStandIns({ config }: PlatformServices, _scenarios?: Scenario[]): Partial<PlatformServices> {
+export function createSyncStandIns({ config }: PlatformServices): Partial<PlatformServices> {
     return { config: { ...config, apiBaseUrl: config.apiBaseUrl ?? deriveApiBaseUrl() } };
 }
