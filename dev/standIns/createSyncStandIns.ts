@@ -1,6 +1,7 @@
-import type { PlatformServices } from '@/platform/PlatformServices';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+
+import type { PlatformServices } from '@/platform/PlatformServices';
 
 import { getApiPort } from '../api/apiAddress';
 

@@ -1,9 +1,9 @@
-import { type ErrorCode, errorReplySchema, isErrorCode } from '@protocol/errors';
 import axios, { type AxiosError, type AxiosInstance, type CreateAxiosDefaults, HttpStatusCode } from 'axios';
 
-import { logError } from './logError';
-
 import { SECOND_MS } from '@/constants/time';
+import { type ErrorCode, errorReplySchema, isErrorCode } from '@protocol/errors';
+
+import { logError } from './logError';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { VerifyCodeReply } from '@protocol/account';
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
+
+import type { VerifyCodeReply } from '@protocol/account';
 
 import { removeExpiredData } from '../../server/postgres/removeExpiredData';
 

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { type ApiClient, createApiClient } from '@/lib/apiClient';
+import { postCodeRequest } from '@/services/sync/api/accountApi';
+import { fetchMediaFile, fetchRecordPage, postRecords, putMediaFile } from '@/services/sync/api/syncApi';
+
 import { createTemporaryStorage, type TemporaryStorage } from '../../dev/api/createTemporaryStorage';
 import { signInOverHttp } from '../../dev/api/signInOverHttp';
 import { type ProductionServer, spawnProductionServer } from '../../dev/api/spawnProductionServer';
@@ -9,10 +13,6 @@ import { openPostgresDatabase, type PostgresDatabase } from '../../server/postgr
 import { buildPushedRecord } from './support/setUpApi';
 import { startDatabaseProxy } from './support/startDatabaseProxy';
 import { waitForBlockedQuery } from './support/waitForBlockedQuery';
-
-import { type ApiClient, createApiClient } from '@/lib/apiClient';
-import { postCodeRequest } from '@/services/sync/api/accountApi';
-import { fetchMediaFile, fetchRecordPage, postRecords, putMediaFile } from '@/services/sync/api/syncApi';
 
 let storage: TemporaryStorage;
 let database: PostgresDatabase;
@@ -89,9 +89,14 @@ describe('the production server', () => {
     it('answers 503 while PostgreSQL is away, and recovers when it returns', async () => {
         const proxy = await startDatabaseProxy(storage.databaseUrl);
         cleanupSteps.push(proxy.stopProxy);
-        const { api } = await signInOverHttp(await spawnServer({ DATABASE_URL: proxy.databaseUrl }), 'owner@example.com');
+        const { api } = await signInOverHttp(
+            await spawnServer({ DATABASE_URL: proxy.databaseUrl }),
+            'owner@example.com'
+        );
 
-        expect(await interruptPush(api, () => proxy.setAvailable(false))).toMatchObject({ code: 'database_unavailable' });
+        expect(await interruptPush(api, () => proxy.setAvailable(false))).toMatchObject({
+            code: 'database_unavailable'
+        });
         await expect(api.get('/health')).rejects.toMatchObject({ code: 'database_unavailable' });
         proxy.setAvailable(true);
 
@@ -112,7 +117,10 @@ describe('parseSettings', () => {
     };
 
     it('reduces each allowed origin to its origin', () => {
-        const settings = parseSettings({ ...requiredSettings, ALLOWED_ORIGINS: 'https://a.example.com/, http://b.test:81' });
+        const settings = parseSettings({
+            ...requiredSettings,
+            ALLOWED_ORIGINS: 'https://a.example.com/, http://b.test:81'
+        });
 
         expect(settings.ALLOWED_ORIGINS).toEqual(['https://a.example.com', 'http://b.test:81']);
     });

@@ -3,6 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
+import { loadSession } from '@/services/sync/account/Session';
+
 import { createMailbox } from '../../dev/api/createMailbox';
 import { createStandInContext } from '../../dev/api/createStandInContext';
 import type { ServerContext } from '../../server/ServerContext';
@@ -10,8 +12,6 @@ import { buildServer } from '../../server/buildServer';
 import { createSession } from '../../server/services/accountService';
 
 import { createTestClock, createTestPlatform, type TestPlatform } from './createTestPlatform';
-
-import { loadSession } from '@/services/sync/account/Session';
 
 export const API_ORIGIN = 'https://api.fernday.test';
 

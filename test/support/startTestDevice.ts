@@ -1,10 +1,10 @@
-import { createRecordAccess } from './createRecordAccess';
-import type { TestPlatform } from './createTestPlatform';
-
 import { countSyncBacklog } from '@/database/sync/syncBacklogRepository';
 import { createCoreServices } from '@/services/CoreServices';
 import { createSharingServices } from '@/services/sharing/SharingServices';
 import { createSyncServices } from '@/services/sync/SyncServices';
+
+import { createRecordAccess } from './createRecordAccess';
+import type { TestPlatform } from './createTestPlatform';
 
 const stopFunctions = new Set<() => void>();
 

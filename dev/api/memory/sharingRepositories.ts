@@ -1,6 +1,7 @@
-import type { Connection } from '@protocol/sharing';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+
+import type { Connection } from '@protocol/sharing';
 
 import type { ConnectionRepository, ShareRepository } from '../../../server/Repositories';
 

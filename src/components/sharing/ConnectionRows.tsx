@@ -1,8 +1,5 @@
-import type { Connection } from '@protocol/sharing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
-import { PersonLabel } from './PersonLabel';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -10,6 +7,9 @@ import { spacing } from '@/constants/layout';
 import { useServerAction } from '@/hooks/sync/useServerAction';
 import { useRequestConfirmation } from '@/hooks/ui/useRequestConfirmation';
 import { useAppServices } from '@/hooks/useAppServices';
+import type { Connection } from '@protocol/sharing';
+
+import { PersonLabel } from './PersonLabel';
 
 export function RequestRow({ connection }: { connection: Connection }) {
     const { t } = useTranslation(undefined, { keyPrefix: 'sharing.requests' });

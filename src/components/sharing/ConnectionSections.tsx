@@ -1,16 +1,16 @@
-import type { Connection } from '@protocol/sharing';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { PeerRow, RequestRow } from './ConnectionRows';
-import { InviteRow } from './InviteRow';
-
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { palette } from '@/constants/palette';
+import type { Connection } from '@protocol/sharing';
+
+import { PeerRow, RequestRow } from './ConnectionRows';
+import { InviteRow } from './InviteRow';
 
 interface ConnectionSectionsProps {
     connections: Connection[];

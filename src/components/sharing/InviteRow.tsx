@@ -1,4 +1,3 @@
-import { inviteCodeSchema } from '@protocol/sharing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/hooks/ui/useShowToast';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { useAppServices } from '@/hooks/useAppServices';
+import { inviteCodeSchema } from '@protocol/sharing';
 
 export function InviteRow() {
     const { t } = useTranslation(undefined, { keyPrefix: 'sharing.invite' });

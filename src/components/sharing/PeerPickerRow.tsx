@@ -1,12 +1,12 @@
-import type { SharedItemType } from '@protocol/sharing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PeerPickerSheet } from './PeerPickerSheet';
-import { formatPeerSelection } from './formatPeerSelection';
-
 import { ListRow } from '@/components/ui/ListRow';
 import { usePeers } from '@/hooks/sharing/useConnections';
+import type { SharedItemType } from '@protocol/sharing';
+
+import { PeerPickerSheet } from './PeerPickerSheet';
+import { formatPeerSelection } from './formatPeerSelection';
 
 interface PeerPickerRowProps {
     itemType: SharedItemType;

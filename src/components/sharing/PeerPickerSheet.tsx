@@ -1,10 +1,7 @@
-import type { SharedItemType } from '@protocol/sharing';
 import { useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { PersonLabel } from './PersonLabel';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -16,6 +13,9 @@ import { Text } from '@/components/ui/Text';
 import { usePeers } from '@/hooks/sharing/useConnections';
 import { useSession } from '@/hooks/sync/useSession';
 import { useTheme } from '@/hooks/ui/useTheme';
+import type { SharedItemType } from '@protocol/sharing';
+
+import { PersonLabel } from './PersonLabel';
 
 interface PeerPickerSheetProps {
     itemType: SharedItemType;

@@ -1,8 +1,8 @@
-import type { Connection } from '@protocol/sharing';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import type { Connection } from '@protocol/sharing';
 
 /** The avatar and name at the start of a person's row. */
 export function PersonLabel({ connection, subtitle }: { connection: Connection; subtitle?: string }) {

@@ -1,12 +1,12 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ShareListCard, type ShareListEntry } from './ShareListCard';
-
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { listReceivedEvents, receivedEventTables } from '@/database/sharing/receivedShareRepository';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useReceivedTimetables } from '@/hooks/sharing/useReceivedTimetables';
+
+import { ShareListCard, type ShareListEntry } from './ShareListCard';
 
 export function ReceivedItemsSection() {
     const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShareSheet } from './ShareControls';
-import { ShareListCard } from './ShareListCard';
-
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { palette } from '@/constants/palette';
 import { listSharedItems, type SharedItem, sharedItemTables } from '@/database/sharing/sharedItemRepository';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+
+import { ShareSheet } from './ShareControls';
+import { ShareListCard } from './ShareListCard';
 
 export function SentItemsSection() {
     const { t } = useTranslation(undefined, { keyPrefix: 'sharing.items' });

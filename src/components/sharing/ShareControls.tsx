@@ -1,14 +1,14 @@
-import type { SharedItemKey } from '@protocol/sharing';
 import { useTranslation } from 'react-i18next';
-
-import { PeerPickerRow } from './PeerPickerRow';
-import { PeerPickerSheet } from './PeerPickerSheet';
-import { formatPeerSelection } from './formatPeerSelection';
 
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { usePeers } from '@/hooks/sharing/useConnections';
 import { useSetSharedPeers, useSharedPeerIds } from '@/hooks/sharing/useSharedPeers';
 import { useShowToast } from '@/hooks/ui/useShowToast';
+import type { SharedItemKey } from '@protocol/sharing';
+
+import { PeerPickerRow } from './PeerPickerRow';
+import { PeerPickerSheet } from './PeerPickerSheet';
+import { formatPeerSelection } from './formatPeerSelection';
 
 function useSaveSelection(item: SharedItemKey): (peerIds: string[]) => void {
     const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import type { SharedItemType } from '@protocol/sharing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { palette } from '@/constants/palette';
+import type { SharedItemType } from '@protocol/sharing';
 
 const PAGE_SIZE = 10;
 

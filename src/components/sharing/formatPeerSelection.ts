@@ -1,6 +1,5 @@
-import type { Connection } from '@protocol/sharing';
-
 import { i18n } from '@/lib/i18n';
+import type { Connection } from '@protocol/sharing';
 
 /** Returns "Nobody", the one selected name, or the number of people. */
 export function formatPeerSelection(peers: Connection[], peerIds: string[]): string {

@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DisplayNameForm } from './DisplayNameForm';
-
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { SessionAccount } from '@/services/sync/account/Session';
+
+import { DisplayNameForm } from './DisplayNameForm';
 
 export function AccountCard({ account }: { account: SessionAccount }) {
     const { t } = useTranslation();

@@ -1,5 +1,6 @@
-import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@protocol/account';
 import { useTranslation } from 'react-i18next';
+
+import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@protocol/account';
 
 import { SingleFieldForm, type SingleFieldFormProps } from './SingleFieldForm';
 

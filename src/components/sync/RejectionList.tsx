@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { listRejections, syncBacklogTables } from '@/database/sync/syncBacklogRepository';
 import { formatLongDay } from '@/domain/dates/dateLabels';
 import type { RecordData } from '@/domain/sync/RecordVersion';

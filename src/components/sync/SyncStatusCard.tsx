@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { SyncStatusRows } from './SyncStatusRows';
-
 import { RowCard } from '@/components/ui/Card';
 import { useSession } from '@/hooks/sync/useSession';
+
+import { SyncStatusRows } from './SyncStatusRows';
 
 export function SyncStatusCard() {
     const navigation = useNavigation();

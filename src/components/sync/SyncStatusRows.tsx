@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSyncDetail } from './formatSyncDetail';
-
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -13,6 +11,8 @@ import { useServerAction } from '@/hooks/sync/useServerAction';
 import { useSession } from '@/hooks/sync/useSession';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useAppServices } from '@/hooks/useAppServices';
+
+import { formatSyncDetail } from './formatSyncDetail';
 
 const statusIcons: Record<SyncStatus, { icon: IconName; iconColor: string }> = {
     unavailable: { icon: 'cloud-off', iconColor: palette.slate },

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
-
 import { getPersonColor } from '@/domain/sharing/getPersonColor';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getTint } from '@/lib/colors';
+
+import { Text } from './Text';
 
 interface AvatarProps {
     userId: string;

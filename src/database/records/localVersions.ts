@@ -1,5 +1,9 @@
-import { formatRecordKey, type RecordKey } from '@protocol/sync';
 import groupBy from 'lodash/groupBy';
+
+import type { RecordData, RecordVersion } from '@/domain/sync/RecordVersion';
+import type { ConflictCopies } from '@/domain/sync/buildConflictCopies';
+import { pickUnknownFields } from '@/domain/sync/pickUnknownFields';
+import { formatRecordKey, type RecordKey } from '@protocol/sync';
 
 import type { Orm, Transaction } from '../Database';
 
@@ -8,10 +12,6 @@ import { insertDerivedRecords } from './recordWrites';
 import { type StoredRecord, storeRecords, storeSyncStates } from './storeRecords';
 import type { SyncState } from './syncStateTable';
 import { isRecordType, type RecordType, syncedTables } from './syncedTables';
-
-import type { RecordData, RecordVersion } from '@/domain/sync/RecordVersion';
-import type { ConflictCopies } from '@/domain/sync/buildConflictCopies';
-import { pickUnknownFields } from '@/domain/sync/pickUnknownFields';
 
 /** A record of any type, as sync and backups see it: `data` joins its row with its `unknownData`. */
 export type LocalVersion = SyncState & RecordVersion;

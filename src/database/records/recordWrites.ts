@@ -1,5 +1,7 @@
-import { MAX_WRITE_IDS } from '@protocol/sync';
 import isEqual from 'lodash/isEqual';
+
+import { pickUnknownFields } from '@/domain/sync/pickUnknownFields';
+import { MAX_WRITE_IDS } from '@protocol/sync';
 
 import type { Transaction } from '../Database';
 
@@ -7,8 +9,6 @@ import { findRecords, findSyncStates } from './recordReads';
 import { type StoredRecord, storeRecords } from './storeRecords';
 import { buildInitialSyncState, type SyncState } from './syncStateTable';
 import { type RecordOf, type RecordType, syncedTables } from './syncedTables';
-
-import { pickUnknownFields } from '@/domain/sync/pickUnknownFields';
 
 export function appendLocalWrite(transaction: Transaction, syncState: SyncState, deleted: boolean): SyncState {
     return {

@@ -1,8 +1,8 @@
+import { pickChangedFields } from '@/domain/records/pickChangedFields';
+
 import type { RecordChange, Transaction } from '../Database';
 
 import { deleteRecords, saveRecords, updateRecord } from './recordWrites';
-
-import { pickChangedFields } from '@/domain/records/pickChangedFields';
 
 /** Undoes `changes` with new writes. Fields that `changes` did not touch keep their current values. */
 export async function revertChanges(transaction: Transaction, changes: RecordChange[]): Promise<void> {

@@ -1,10 +1,10 @@
+import { mergeRecords } from '@/domain/sync/mergeRecords';
+
 import type { Transaction } from '../Database';
 
 import { findLocalVersions, insertConflictCopies } from './localVersions';
 import { saveRecords } from './recordWrites';
 import { type RecordOf, type RecordType, syncedTables } from './syncedTables';
-
-import { mergeRecords } from '@/domain/sync/mergeRecords';
 
 /**
  * Saves the `draft` of an open editor and returns the stored result. `baseRecord` is the copy that the editor

@@ -1,7 +1,8 @@
-import type { Connection } from '@protocol/sharing';
 import { eq, sql } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+
+import type { Connection } from '@protocol/sharing';
 
 import type { Orm, Transaction } from '../Database';
 import { clearTables } from '../clearTables';

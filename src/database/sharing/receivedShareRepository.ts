@@ -1,11 +1,4 @@
-import type { Share } from '@protocol/sharing';
 import { and, desc, eq, gte, lte } from 'drizzle-orm';
-
-import type { Orm, Transaction } from '../Database';
-import { clearTables } from '../clearTables';
-import { upsertRows } from '../upsertRows';
-
-import { connectionTable, receivedEventTable, receivedTimetableTable } from './sharingTables';
 
 import { DAY_MS } from '@/constants/time';
 import type { DayRange } from '@/domain/dates/days';
@@ -13,6 +6,13 @@ import { encodeWallTime } from '@/domain/dates/timeZones';
 import { calculateEventSpan } from '@/domain/events/calculateEventSpan';
 import { parseSharedEvent, parseSharedTimetable, type TimetablePayload } from '@/domain/sharing/sharePayloads';
 import type { LocalEvent } from '@/schemas/events/event';
+import type { Share } from '@protocol/sharing';
+
+import type { Orm, Transaction } from '../Database';
+import { clearTables } from '../clearTables';
+import { upsertRows } from '../upsertRows';
+
+import { connectionTable, receivedEventTable, receivedTimetableTable } from './sharingTables';
 
 interface ShareOwner {
     ownerId: string;

@@ -1,6 +1,7 @@
-import { deriveShareId, type Share, type SharedItemKey } from '@protocol/sharing';
 import { and, eq, inArray, isNull, ne, or } from 'drizzle-orm';
 import difference from 'lodash/difference';
+
+import { deriveShareId, type Share, type SharedItemKey } from '@protocol/sharing';
 
 import type { Orm, Transaction } from '../Database';
 import { upsertRows } from '../upsertRows';

@@ -1,9 +1,12 @@
-import type { OpaqueData } from '@protocol/fields';
-import type { SharedItemKey } from '@protocol/sharing';
 import { and, desc, eq, inArray, max, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
+
+import { buildEventPayload, buildTimetablePayload } from '@/domain/sharing/sharePayloads';
+import { periodSchema } from '@/schemas/school/period';
+import type { OpaqueData } from '@protocol/fields';
+import type { SharedItemKey } from '@protocol/sharing';
 
 import type { Orm, Transaction } from '../Database';
 import { eventTable } from '../events/eventTable';
@@ -13,9 +16,6 @@ import { periodTable, timetableTable } from '../school/schoolTables';
 
 import { isShareActive, saveSentShares } from './sentShareRepository';
 import { connectionTable, type SentShare, sentShareTable } from './sharingTables';
-
-import { buildEventPayload, buildTimetablePayload } from '@/domain/sharing/sharePayloads';
-import { periodSchema } from '@/schemas/school/period';
 
 interface ItemSnapshot {
     /** Null when the item is deleted. */

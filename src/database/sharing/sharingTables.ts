@@ -1,10 +1,10 @@
-import type { OpaqueData } from '@protocol/fields';
-import type { Connection, SharedItemType } from '@protocol/sharing';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { LocalEvent } from '@/schemas/events/event';
 import type { Period } from '@/schemas/school/period';
 import type { Timetable } from '@/schemas/school/timetable';
+import type { OpaqueData } from '@protocol/fields';
+import type { Connection, SharedItemType } from '@protocol/sharing';
 
 // These tables do not sync. They hold the server's last answer, and the changes that wait to be sent to it.
 

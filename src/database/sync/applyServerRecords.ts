@@ -1,5 +1,10 @@
-import { formatRecordKey, type ServerRecord } from '@protocol/sync';
 import isEqual from 'lodash/isEqual';
+
+import { descendsFrom, joinAncestries, rankVersions } from '@/domain/sync/RecordVersion';
+import type { ConflictCopies } from '@/domain/sync/buildConflictCopies';
+import { listMediaKeys } from '@/domain/sync/mediaKeys';
+import { mergeRecords } from '@/domain/sync/mergeRecords';
+import { formatRecordKey, type ServerRecord } from '@protocol/sync';
 
 import type { Transaction } from '../Database';
 import {
@@ -11,11 +16,6 @@ import {
 import { buildInitialSyncState } from '../records/syncStateTable';
 
 import { flagDownloads } from './mediaTransferRepository';
-
-import { descendsFrom, joinAncestries, rankVersions } from '@/domain/sync/RecordVersion';
-import type { ConflictCopies } from '@/domain/sync/buildConflictCopies';
-import { listMediaKeys } from '@/domain/sync/mediaKeys';
-import { mergeRecords } from '@/domain/sync/mergeRecords';
 
 interface Resolution {
     version: LocalVersion;

@@ -1,12 +1,12 @@
 import { and, desc, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { listMediaKeys, mediaKeyFields } from '@/domain/sync/mediaKeys';
+
 import type { Orm, Transaction } from '../Database';
 import { syncStateTable } from '../records/syncStateTable';
 import { recordTypes, syncedTables } from '../records/syncedTables';
 import { upsertRows } from '../upsertRows';
-
-import { listMediaKeys, mediaKeyFields } from '@/domain/sync/mediaKeys';
 
 /** One row per file that has yet to be uploaded or downloaded. */
 export const mediaTransferTable = sqliteTable('media_transfers', {

@@ -1,7 +1,10 @@
-import { formatRecordKey, MAX_RECORDS_PER_BATCH, type PushedRecord, type PushReply } from '@protocol/sync';
 import { and, eq, isNull } from 'drizzle-orm';
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
+
+import { getCurrentWriteId } from '@/domain/sync/RecordVersion';
+import { listMediaKeys } from '@/domain/sync/mediaKeys';
+import { formatRecordKey, MAX_RECORDS_PER_BATCH, type PushedRecord, type PushReply } from '@protocol/sync';
 
 import type { Transaction } from '../Database';
 import { findLocalVersions } from '../records/localVersions';
@@ -10,9 +13,6 @@ import { storeSyncStates } from '../records/storeRecords';
 import { type SyncState, syncStateTable } from '../records/syncStateTable';
 
 import { saveMediaTransfers } from './mediaTransferRepository';
-
-import { getCurrentWriteId } from '@/domain/sync/RecordVersion';
-import { listMediaKeys } from '@/domain/sync/mediaKeys';
 
 /**
  * Returns the next dirty records, and flags the files that they add for upload. The flags precede the request,

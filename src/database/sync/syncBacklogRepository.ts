@@ -1,5 +1,7 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
+import type { SyncBacklog } from '@/domain/sync/getSyncStatus';
+
 import type { Orm, Transaction } from '../Database';
 import { findLocalVersions, type LocalVersion } from '../records/localVersions';
 import { syncStateTable } from '../records/syncStateTable';
@@ -7,8 +9,6 @@ import { listPendingShareIds } from '../sharing/sentShareRepository';
 import { sentShareTable } from '../sharing/sharingTables';
 
 import { type MediaTransfer, mediaTransferTable } from './mediaTransferRepository';
-
-import type { SyncBacklog } from '@/domain/sync/getSyncStatus';
 
 export const syncBacklogTables = [syncStateTable, mediaTransferTable, sentShareTable];
 

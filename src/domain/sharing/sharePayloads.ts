@@ -1,5 +1,3 @@
-import type { OpaqueData } from '@protocol/fields';
-import type { Share } from '@protocol/sharing';
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 
@@ -7,6 +5,8 @@ import { deriveId } from '@/domain/records/deriveId';
 import { eventSchema, type LocalEvent } from '@/schemas/events/event';
 import { type Period, periodSchema } from '@/schemas/school/period';
 import { type Timetable, timetableSchema } from '@/schemas/school/timetable';
+import type { OpaqueData } from '@protocol/fields';
+import type { Share } from '@protocol/sharing';
 
 /** Above what a full grid holds in both alternating weeks. */
 const MAX_SHARED_PERIODS = 400;

@@ -1,5 +1,6 @@
-import { MAX_WRITE_IDS } from '@protocol/sync';
 import union from 'lodash/union';
+
+import { MAX_WRITE_IDS } from '@protocol/sync';
 
 /** A record's fields, including any that only a newer release understands. */
 export type RecordData = Record<string, unknown>;

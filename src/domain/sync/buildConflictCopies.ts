@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import type { RecordData } from './RecordVersion';
-
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
 import { deriveId } from '@/domain/records/deriveId';
 import { dayjs } from '@/lib/dayjs';
@@ -9,6 +7,8 @@ import { i18n } from '@/lib/i18n';
 import { bodySchema, daySchema, idSchema, shortTextSchema } from '@/schemas/fields';
 import type { InkConflict } from '@/schemas/ink/inkConflict';
 import type { Note } from '@/schemas/notes/note';
+
+import type { RecordData } from './RecordVersion';
 
 export interface ConflictCopies {
     notes: Note[];

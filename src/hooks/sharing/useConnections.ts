@@ -1,8 +1,7 @@
-import type { Connection } from '@protocol/sharing';
-
 import { listConnections } from '@/database/sharing/connectionRepository';
 import { connectionTable } from '@/database/sharing/sharingTables';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+import type { Connection } from '@protocol/sharing';
 
 export function useConnections(): Connection[] | undefined {
     return useDatabaseQuery({ queryKey: ['connections'], tables: [connectionTable], query: listConnections });

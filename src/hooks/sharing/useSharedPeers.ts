@@ -1,10 +1,9 @@
-import type { SharedItemKey } from '@protocol/sharing';
-
 import type { Transaction } from '@/database/Database';
 import { listItemShares, setSharedPeers } from '@/database/sharing/sentShareRepository';
 import { sentShareTable } from '@/database/sharing/sharingTables';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useSession } from '@/hooks/sync/useSession';
+import type { SharedItemKey } from '@protocol/sharing';
 
 /** Returns the ids of the people with whom the item is shared, or undefined while loading. */
 export function useSharedPeerIds(itemId: string): string[] | undefined {

@@ -1,13 +1,13 @@
 import { useStore } from 'zustand';
 
-import { useSession } from './useSession';
-
 import { countSyncBacklog, syncBacklogTables } from '@/database/sync/syncBacklogRepository';
 import { findSyncPosition, syncPositionTable } from '@/database/sync/syncPositionRepository';
 import { getSyncStatus, type SyncBacklog, type SyncStatus } from '@/domain/sync/getSyncStatus';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { SyncProgress } from '@/services/sync/cycle/CycleContext';
+
+import { useSession } from './useSession';
 
 export interface SyncSummary extends SyncBacklog {
     status: SyncStatus;

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EventSummary } from '@/components/events/EventSummary';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeRule } from '@/domain/events/recurrence/describeRule';
-import { getRuleAnchor } from '@/domain/events/recurrence/repeatPattern';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { findReceivedEvent, receivedEventTables } from '@/database/sharing/receivedShareRepository';
+import { describeRule } from '@/domain/events/recurrence/describeRule';
 import { findFirstOriginalStart, findOccurrenceDetails } from '@/domain/events/recurrence/occurrences';
+import { getRuleAnchor } from '@/domain/events/recurrence/repeatPattern';
 import { getPersonColor } from '@/domain/sharing/getPersonColor';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 

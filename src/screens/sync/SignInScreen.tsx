@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SignInSteps } from '@/components/sync/signIn/SignInSteps';
 import { SignInPrompt } from '@/components/sync/SignInPrompt';
+import { SignInSteps } from '@/components/sync/signIn/SignInSteps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';

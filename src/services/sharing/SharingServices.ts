@@ -1,10 +1,5 @@
-import type { Connection } from '@protocol/sharing';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
-import { restoreSharesOnUndo } from './restoreSharesOnUndo';
-import { sendShareAction } from './sendShareAction';
-import { deleteConnection, fetchConnections, fetchShares, postAcceptance, postInvitation } from './sharingApi';
 
 import { removePeer, replaceConnections, saveConnections } from '@/database/sharing/connectionRepository';
 import { replaceReceivedShares } from '@/database/sharing/receivedShareRepository';
@@ -14,6 +9,11 @@ import { sentShareTable } from '@/database/sharing/sharingTables';
 import { type ApiClient, logUnexpectedError } from '@/lib/apiClient';
 import type { AreaServices, CoreServices } from '@/services/CoreServices';
 import type { SyncServices } from '@/services/sync/SyncServices';
+import type { Connection } from '@protocol/sharing';
+
+import { restoreSharesOnUndo } from './restoreSharesOnUndo';
+import { sendShareAction } from './sendShareAction';
+import { deleteConnection, fetchConnections, fetchShares, postAcceptance, postInvitation } from './sharingApi';
 
 const REFRESH_JOB_ID = 'all';
 const actionsByJobType = { putShare: ['create', 'update'], deleteShare: ['delete'] } as const;

@@ -1,13 +1,12 @@
-import { MAX_SHARE_BYTES } from '@protocol/sharing';
-
-import { deleteShare, putShare } from './sharingApi';
-
 import type { Database } from '@/database/Database';
 import { buildSettledShare, findSentShare, settleShareAction } from '@/database/sharing/sentShareRepository';
 import { readItemSnapshots } from '@/database/sharing/sharedItemRepository';
 import type { SentShare } from '@/database/sharing/sharingTables';
 import { countJsonBytes } from '@/domain/sync/countJsonBytes';
 import { type ApiClient, hasErrorCode } from '@/lib/apiClient';
+import { MAX_SHARE_BYTES } from '@protocol/sharing';
+
+import { deleteShare, putShare } from './sharingApi';
 
 /** Returns the row that replaces `share`, or null if the server no longer has the share. */
 async function exchangeShare(database: Database, api: ApiClient, share: SentShare): Promise<SentShare | null> {

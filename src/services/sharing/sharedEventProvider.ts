@@ -1,9 +1,8 @@
-import { joinDetails } from '@/lib/joinDetails';
-
 import { listReceivedEventsNearRange, receivedEventTables } from '@/database/sharing/receivedShareRepository';
 import { expandEvent } from '@/domain/events/recurrence/occurrences';
 import { getPersonColor } from '@/domain/sharing/getPersonColor';
 import { i18n } from '@/lib/i18n';
+import { joinDetails } from '@/lib/joinDetails';
 import type { CalendarItemProvider } from '@/services/calendar/CalendarItemProvider';
 
 export const SHARED_CALENDAR_ID = 'shared';

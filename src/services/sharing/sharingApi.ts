@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { acceptStatuses, type ApiClient } from '@/lib/apiClient';
 import {
     type Connection,
     connectionSchema,
@@ -7,9 +10,6 @@ import {
     shareSchema,
     sharesReplySchema
 } from '@protocol/sharing';
-import { z } from 'zod';
-
-import { acceptStatuses, type ApiClient } from '@/lib/apiClient';
 
 export async function fetchConnections(api: ApiClient): Promise<Connection[]> {
     return connectionsReplySchema.parse((await api.get('/connections')).data).connections;

@@ -1,16 +1,16 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { listPendingMediaKeys } from '@/database/sync/mediaTransferRepository';
+import { clearRejections } from '@/database/sync/syncBacklogRepository';
+import type { SyncPhase } from '@/domain/sync/getSyncStatus';
+import { ApiError, hasErrorCode, logUnexpectedError } from '@/lib/apiClient';
+
 import type { Session } from './account/Session';
 import type { SyncProgress } from './cycle/CycleContext';
 import { runSyncCycle } from './cycle/runSyncCycle';
 import type { JobQueue } from './jobs/JobQueue';
 import { downloadMedia, type MediaContext, uploadMedia } from './media/mediaTransfers';
-
-import { listPendingMediaKeys } from '@/database/sync/mediaTransferRepository';
-import { clearRejections } from '@/database/sync/syncBacklogRepository';
-import type { SyncPhase } from '@/domain/sync/getSyncStatus';
-import { ApiError, hasErrorCode, logUnexpectedError } from '@/lib/apiClient';
 
 /** One job stands for every dirty record. */
 const CYCLE_JOB_ID = 'all';

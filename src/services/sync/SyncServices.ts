@@ -1,6 +1,14 @@
-import { isMediaKey } from '@protocol/media';
 import debounce from 'lodash/debounce';
+import isEqual from 'lodash/isEqual';
 import throttle from 'lodash/throttle';
+
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+import type { RecordChange } from '@/database/Database';
+import { applyUnknownData } from '@/database/sync/applyUnknownData';
+import { listMediaKeys } from '@/domain/sync/mediaKeys';
+import { logError } from '@/lib/logError';
+import type { AreaServices, CoreServices } from '@/services/CoreServices';
+import { isMediaKey } from '@protocol/media';
 
 import { createSyncEngine, type SyncEngine } from './SyncEngine';
 import { type AccountService, createAccountService } from './account/AccountService';
@@ -8,14 +16,6 @@ import { loadSession, type Session } from './account/Session';
 import { type JobQueue, loadJobQueue } from './jobs/JobQueue';
 import { createMediaLibrary, type MediaLibrary } from './media/MediaLibrary';
 import { type MediaContext, removeUnreferencedFiles } from './media/mediaTransfers';
-
-import { MINUTE_MS, SECOND_MS } from '@/constants/time';
-import { applyUnknownData } from '@/database/sync/applyUnknownData';
-import { listMediaKeys } from '@/domain/sync/mediaKeys';
-import type { RecordChange } from '@/database/Database';
-import isEqual from 'lodash/isEqual';
-import { logError } from '@/lib/logError';
-import type { AreaServices, CoreServices } from '@/services/CoreServices';
 
 const WRITE_DELAY_MS = 1.5 * SECOND_MS;
 /** Each save of handwriting is a whole new file, and only the versions that are pushed are uploaded. */

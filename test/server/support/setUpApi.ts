@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { PullReply, PushedRecord, PushReply } from '@protocol/sync';
 import type { InjectOptions } from 'fastify';
+
+import type { PullReply, PushedRecord, PushReply } from '@protocol/sync';
 
 import { createMailbox } from '../../../dev/api/createMailbox';
 import { createStandInContext } from '../../../dev/api/createStandInContext';
@@ -47,7 +48,8 @@ export async function buildApi(overrides: Partial<ServerContext> = {}) {
             sendRequest,
             pushRecords: async (records: PushedRecord[]) =>
                 (await sendRequest('POST', '/sync/push', { checkpoint: null, records })).json<PushReply>(),
-            pullRecords: async (cursor = 0) => (await sendRequest('GET', `/sync/pull?cursor=${cursor}`)).json<PullReply>(),
+            pullRecords: async (cursor = 0) =>
+                (await sendRequest('GET', `/sync/pull?cursor=${cursor}`)).json<PullReply>(),
             uploadFile: (key: string, content: InjectOptions['payload'], headers = {}) =>
                 sendRequest('PUT', `/media/${key}`, content, { 'content-type': 'application/octet-stream', ...headers })
         };

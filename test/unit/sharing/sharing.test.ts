@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import times from 'lodash/times';
 
+import { editEvent } from '@/database/events/eventRepository';
 import { listConnections } from '@/database/sharing/connectionRepository';
 import { listReceivedEvents, listReceivedTimetables } from '@/database/sharing/receivedShareRepository';
-import { editEvent } from '@/database/events/eventRepository';
 import { listSharedItems } from '@/database/sharing/sharedItemRepository';
 import { buildEventPayload } from '@/domain/sharing/sharePayloads';
 import { listCalendarItems } from '@/services/calendar/calendarItems';

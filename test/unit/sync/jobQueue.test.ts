@@ -1,8 +1,8 @@
-import { createTestPlatform } from '../../support/createTestPlatform';
-
 import { calculateBackoff } from '@/domain/sync/calculateBackoff';
 import { loadJobQueue } from '@/services/sync/jobs/JobQueue';
 import type { JobHandler } from '@/services/sync/jobs/JobWorker';
+
+import { createTestPlatform } from '../../support/createTestPlatform';
 
 async function startQueue(handler: Partial<JobHandler> = {}, platform = createTestPlatform()) {
     platform.clock.getCurrentTime = () => Date.now();

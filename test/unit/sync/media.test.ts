@@ -1,13 +1,13 @@
 import { AxiosError } from 'axios';
 
+import { buildEmptyDayPage } from '@/schemas/calendar/dayPage';
+import { MediaTooLargeError } from '@/services/sync/media/MediaLibrary';
+import { removeUnreferencedFiles } from '@/services/sync/media/mediaTransfers';
+
 import { API_ORIGIN, type TestServer } from '../../support/createTestServer';
 import { startTestDevice, syncDevices, type TestDevice } from '../../support/startTestDevice';
 
 import { startTwoDevices } from './startTwoDevices';
-
-import { buildEmptyDayPage } from '@/schemas/calendar/dayPage';
-import { MediaTooLargeError } from '@/services/sync/media/MediaLibrary';
-import { removeUnreferencedFiles } from '@/services/sync/media/mediaTransfers';
 
 const INK_BYTES = new Uint8Array([1, 2, 3]);
 

@@ -1,10 +1,10 @@
-import { buildEvent, buildTask } from '../../support/builders';
-import { buildNote } from '../../support/noteBuilders';
-
 import { joinAncestries, rankVersions, type RecordData } from '@/domain/sync/RecordVersion';
 import { mergeRecords } from '@/domain/sync/mergeRecords';
 import { buildEmptyDayPage } from '@/schemas/calendar/dayPage';
 import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
+
+import { buildEvent, buildTask } from '../../support/builders';
+import { buildNote } from '../../support/noteBuilders';
 
 const note = buildNote({ title: 'Shopping', body: 'milk' });
 const entry = buildEmptyDiaryEntry('2027-01-14');
@@ -93,7 +93,9 @@ describe('mergeRecords', () => {
     it('titles the copy of a diary entry after its day', () => {
         const { conflictCopies } = mergeData('diaryEntry', null, { ...entry, text: 'Sun' }, { ...entry, text: 'Snow' });
 
-        expect(conflictCopies.notes).toMatchObject([{ title: 'Diary, 14 Jan 2027 (conflict copy)', day: '2027-01-14' }]);
+        expect(conflictCopies.notes).toMatchObject([
+            { title: 'Diary, 14 Jan 2027 (conflict copy)', day: '2027-01-14' }
+        ]);
     });
 
     it('keeps each ink file with its own thumbnail', () => {
@@ -118,7 +120,9 @@ describe('rankVersions', () => {
 
 describe('joinAncestries', () => {
     it('keeps the current write of both sides when each has a full list', () => {
-        const buildAncestry = (prefix: string) => ({ writeIds: Array.from({ length: 100 }, (_, index) => prefix + index) });
+        const buildAncestry = (prefix: string) => ({
+            writeIds: Array.from({ length: 100 }, (_, index) => prefix + index)
+        });
 
         const writeIds = joinAncestries(buildAncestry('a'), buildAncestry('b'), 'merge');
 

@@ -3,6 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { AxiosError } from 'axios';
 import times from 'lodash/times';
 
+import { saveEditedRecord } from '@/database/records/saveEditedRecord';
+import { getDefaultCategoryId } from '@/domain/settings/defaultCategories';
+import type { RecordData } from '@/domain/sync/RecordVersion';
+import { fetchRecordPage, postRecords } from '@/services/sync/api/syncApi';
+
 import { hashSecret } from '../../../server/services/hashSecret';
 import { buildEvent, buildTask } from '../../support/builders';
 import { API_ORIGIN } from '../../support/createTestServer';
@@ -10,11 +15,6 @@ import { buildNote } from '../../support/noteBuilders';
 import { startTestDevice, syncDevices, type TestDevice } from '../../support/startTestDevice';
 
 import { startTwoDevices } from './startTwoDevices';
-
-import { saveEditedRecord } from '@/database/records/saveEditedRecord';
-import { getDefaultCategoryId } from '@/domain/settings/defaultCategories';
-import type { RecordData } from '@/domain/sync/RecordVersion';
-import { fetchRecordPage, postRecords } from '@/services/sync/api/syncApi';
 
 const note = buildNote({ title: 'Shopping', body: 'milk' });
 

@@ -1,4 +1,3 @@
-import { SIGN_IN_CODE_LENGTH } from '@protocol/account';
 import range from 'lodash/range';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { SIGN_IN_CODE_LENGTH } from '@protocol/account';
 
 interface CodeFieldProps {
     code: string;

@@ -1,16 +1,16 @@
-import { SIGN_IN_CODE_LENGTH } from '@protocol/account';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
-import { CodeField } from './CodeField';
-import { ResendButton } from './ResendButton';
-import { StepHeading } from './StepHeading';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { TextButton } from '@/components/ui/TextButton';
 import { useServerAction } from '@/hooks/sync/useServerAction';
+import { SIGN_IN_CODE_LENGTH } from '@protocol/account';
+
+import { CodeField } from './CodeField';
+import { ResendButton } from './ResendButton';
+import { StepHeading } from './StepHeading';
 
 interface CodeStepProps {
     email: string;

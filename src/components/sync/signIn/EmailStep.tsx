@@ -1,11 +1,11 @@
-import { emailSchema } from '@protocol/account';
 import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { emailSchema } from '@protocol/account';
 
 import { SingleFieldForm } from '../SingleFieldForm';
 
 import { StepHeading } from './StepHeading';
-
-import { Notice } from '@/components/ui/Notice';
 
 export function EmailStep({ email, onSubmit }: { email: string; onSubmit: (email: string) => Promise<void> }) {
     const { t } = useTranslation();

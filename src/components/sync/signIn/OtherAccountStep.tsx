@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { StepHeading } from './StepHeading';
-
 import { Button } from '@/components/ui/Button';
 import { useServerAction } from '@/hooks/sync/useServerAction';
 import { useRequestConfirmation } from '@/hooks/ui/useRequestConfirmation';
 import type { LocalDataChoice } from '@/services/sync/account/AccountService';
+
+import { StepHeading } from './StepHeading';
 
 interface OtherAccountStepProps {
     email: string;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSignInFlow } from '@/hooks/sync/useSignInFlow';
+
 import { DisplayNameForm } from '../DisplayNameForm';
 
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { OtherAccountStep } from './OtherAccountStep';
 import { StepHeading } from './StepHeading';
-
-import { useSignInFlow } from '@/hooks/sync/useSignInFlow';
 
 export function SignInSteps({ initialEmail, onSignedIn }: { initialEmail: string; onSignedIn: () => void }) {
     const { t } = useTranslation();

@@ -1,3 +1,9 @@
+import { clearSharingData } from '@/database/sharing/clearSharingData';
+import { eraseRecords } from '@/database/sync/eraseRecords';
+import { findSyncPosition } from '@/database/sync/syncPositionRepository';
+import { logUnexpectedError } from '@/lib/apiClient';
+import type { CoreServices } from '@/services/CoreServices';
+
 import type { SyncEngine } from '../SyncEngine';
 import {
     patchAccount,
@@ -8,12 +14,6 @@ import {
 } from '../api/accountApi';
 
 import type { Credentials, Session } from './Session';
-
-import { clearSharingData } from '@/database/sharing/clearSharingData';
-import { eraseRecords } from '@/database/sync/eraseRecords';
-import { findSyncPosition } from '@/database/sync/syncPositionRepository';
-import { logUnexpectedError } from '@/lib/apiClient';
-import type { CoreServices } from '@/services/CoreServices';
 
 /** What happens to the records on this device when it signs in. */
 export type LocalDataChoice = 'add' | 'remove';

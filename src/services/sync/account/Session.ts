@@ -1,4 +1,3 @@
-import { accountSchema } from '@protocol/account';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -7,6 +6,7 @@ import { type ApiClient, ApiError, createApiClient } from '@/lib/apiClient';
 import { logError } from '@/lib/logError';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { loadPersistedStore } from '@/stores/loadPersistedStore';
+import { accountSchema } from '@protocol/account';
 
 const STORAGE_KEY = 'session';
 

@@ -1,6 +1,5 @@
-import { accountSchema, type SharingAccount, type VerifyCodeReply, verifyCodeReplySchema } from '@protocol/account';
-
 import { acceptStatuses, type ApiClient } from '@/lib/apiClient';
+import { accountSchema, type SharingAccount, type VerifyCodeReply, verifyCodeReplySchema } from '@protocol/account';
 
 export async function postCodeRequest(api: ApiClient, email: string): Promise<void> {
     await api.post('/auth/request-code', { email }, acceptStatuses(204));

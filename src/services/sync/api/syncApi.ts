@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@/constants/time';
+import { acceptStatuses, type ApiClient, ApiError } from '@/lib/apiClient';
 import { MEDIA_CONTENT_TYPE, uploadReplySchema } from '@protocol/media';
 import {
     type PullQuery,
@@ -7,9 +9,6 @@ import {
     pushReplySchema,
     type PushRequest
 } from '@protocol/sync';
-
-import { MINUTE_MS } from '@/constants/time';
-import { acceptStatuses, type ApiClient, ApiError } from '@/lib/apiClient';
 
 // Long enough for a full batch, or the largest file, at about 300 kbit/s.
 const BATCH_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -25,7 +24,12 @@ export async function fetchRecordPage(api: ApiClient, query: PullQuery): Promise
 }
 
 /** Takes the checkpoint of the previous upload, and returns that of this one. */
-export async function putMediaFile(api: ApiClient, key: string, bytes: Uint8Array, uploadCheckpoint?: string): Promise<string> {
+export async function putMediaFile(
+    api: ApiClient,
+    key: string,
+    bytes: Uint8Array,
+    uploadCheckpoint?: string
+): Promise<string> {
     // axios sends the whole buffer behind a view, so the bytes are copied to one of their own.
     const response = await api.put(`/media/${key}`, new Uint8Array(bytes).buffer, {
         params: { uploadCheckpoint },

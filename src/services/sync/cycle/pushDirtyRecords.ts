@@ -1,10 +1,5 @@
-import { MAX_RECORD_BYTES, type PushedRecord, takeWithinByteBudget } from '@protocol/sync';
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
-
-import { postRecords } from '../api/syncApi';
-
-import type { CycleContext } from './CycleContext';
 
 import { applyServerRecords } from '@/database/sync/applyServerRecords';
 import { preparePush, storePushResults } from '@/database/sync/pushRepository';
@@ -12,6 +7,11 @@ import { countWaitingRecords } from '@/database/sync/syncBacklogRepository';
 import { findSyncPosition, updateSyncPosition } from '@/database/sync/syncPositionRepository';
 import { countJsonBytes } from '@/domain/sync/countJsonBytes';
 import { hasErrorCode } from '@/lib/apiClient';
+import { MAX_RECORD_BYTES, type PushedRecord, takeWithinByteBudget } from '@protocol/sync';
+
+import { postRecords } from '../api/syncApi';
+
+import type { CycleContext } from './CycleContext';
 
 function rejectRecord({ database }: CycleContext, record: PushedRecord, code: string): Promise<void> {
     return database.runTransaction((transaction) =>

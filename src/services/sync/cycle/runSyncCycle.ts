@@ -1,12 +1,12 @@
-import { fetchRecordPage } from '../api/syncApi';
-
-import type { CycleContext } from './CycleContext';
-import { pushDirtyRecords } from './pushDirtyRecords';
-
 import { applyServerRecords } from '@/database/sync/applyServerRecords';
 import { countWaitingRecords } from '@/database/sync/syncBacklogRepository';
 import { findSyncPosition, resetSyncPosition, updateSyncPosition } from '@/database/sync/syncPositionRepository';
 import { hasErrorCode } from '@/lib/apiClient';
+
+import { fetchRecordPage } from '../api/syncApi';
+
+import type { CycleContext } from './CycleContext';
+import { pushDirtyRecords } from './pushDirtyRecords';
 
 async function pullRecords({ database, api, onProgress }: CycleContext): Promise<void> {
     const position = await database.runQuery(findSyncPosition);

@@ -1,12 +1,12 @@
 import throttle from 'lodash/throttle';
 import { z } from 'zod';
 
-import { createJobWorker, type JobHandler, jobSchema, type JobWorker } from './JobWorker';
-
 import { SECOND_MS } from '@/constants/time';
 import { logError } from '@/lib/logError';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { loadPersistedStore } from '@/stores/loadPersistedStore';
+
+import { createJobWorker, type JobHandler, jobSchema, type JobWorker } from './JobWorker';
 
 /** Keeps the stored value far below AsyncStorage's size limit. `enqueuePendingJobs` recovers the rest. */
 const MAX_STORED_JOBS_PER_TYPE = 500;

@@ -1,9 +1,8 @@
-import { MAX_MEDIA_BYTES, type MediaExtension } from '@protocol/media';
-
 import { MINUTE_MS } from '@/constants/time';
 import type { RecordChange } from '@/database/Database';
 import { listMediaKeys } from '@/domain/sync/mediaKeys';
 import type { PlatformServices } from '@/platform/PlatformServices';
+import { MAX_MEDIA_BYTES, type MediaExtension } from '@protocol/media';
 
 /** How long a file outlives the last write that named it, which covers Undo. */
 const RETENTION_MS = 5 * MINUTE_MS;

@@ -1,7 +1,3 @@
-import { fetchMediaFile, putMediaFile } from '../api/syncApi';
-
-import type { MediaLibrary } from './MediaLibrary';
-
 import type { Database } from '@/database/Database';
 import {
     completeMediaTransfer,
@@ -13,6 +9,10 @@ import {
 import { findSyncPosition, updateSyncPosition } from '@/database/sync/syncPositionRepository';
 import { type ApiClient, hasErrorCode } from '@/lib/apiClient';
 import type { FileStore } from '@/platform/files/FileStore';
+
+import { fetchMediaFile, putMediaFile } from '../api/syncApi';
+
+import type { MediaLibrary } from './MediaLibrary';
 
 export interface MediaContext {
     database: Database;

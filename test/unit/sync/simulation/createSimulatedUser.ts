@@ -1,13 +1,13 @@
-import type { Random } from '../../../../dev/data/createRandom';
-import { buildTask } from '../../../support/builders';
-import { buildNote } from '../../../support/noteBuilders';
-import type { TestDevice } from '../../../support/startTestDevice';
-
 import { findRecord } from '@/database/records/recordReads';
 import { saveEditedRecord } from '@/database/records/saveEditedRecord';
 import type { RecordOf } from '@/database/records/syncedTables';
 import { buildEmptyDayPage } from '@/schemas/calendar/dayPage';
 import { buildEmptyDiaryEntry, moods } from '@/schemas/diary/diaryEntry';
+
+import type { Random } from '../../../../dev/data/createRandom';
+import { buildTask } from '../../../support/builders';
+import { buildNote } from '../../../support/noteBuilders';
+import type { TestDevice } from '../../../support/startTestDevice';
 
 /** Every device edits the same day, so that conflicts are frequent. */
 const DAY = '2027-01-14';
@@ -66,7 +66,10 @@ export function createSimulatedUser(random: Random) {
             () => openEditor(device, 'diaryEntry', entry, ({ text }) => ({ text: replaceText(text) })),
             () => openEditor(device, 'diaryEntry', entry, () => ({ mood: random.pickItem(moods) })),
             () => openEditor(device, 'dayPage', page, ({ text }) => ({ text: replaceText(text) })),
-            () => openEditor(device, 'dayPage', page, async (base) => ({ inkFileKey: await replaceInk(device, base.inkFileKey) }))
+            () =>
+                openEditor(device, 'dayPage', page, async (base) => ({
+                    inkFileKey: await replaceInk(device, base.inkFileKey)
+                }))
         ])();
     }
 

@@ -1,6 +1,10 @@
 import compact from 'lodash/compact';
 import range from 'lodash/range';
 
+import { DAY_MS, SECOND_MS } from '@/constants/time';
+import { deriveId } from '@/domain/records/deriveId';
+import { removeUnreferencedFiles } from '@/services/sync/media/mediaTransfers';
+
 import { createRandom } from '../../../../dev/data/createRandom';
 import { createTestPlatform, type TestPlatform } from '../../../support/createTestPlatform';
 import { API_ORIGIN } from '../../../support/createTestServer';
@@ -9,10 +13,6 @@ import { startTestDevice, syncDevices, type TestDevice } from '../../../support/
 import { createFaultyNetwork } from './createFaultyNetwork';
 import { createRestorableServer } from './createRestorableServer';
 import { createSimulatedUser } from './createSimulatedUser';
-
-import { DAY_MS, SECOND_MS } from '@/constants/time';
-import { deriveId } from '@/domain/records/deriveId';
-import { removeUnreferencedFiles } from '@/services/sync/media/mediaTransfers';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 60;
