@@ -1,5 +1,6 @@
-import { App } from '@/App';
 import { Suspense, use } from 'react';
+
+import { App } from '@/App';
 
 import { createDevPlatform } from './createDevPlatform';
 

@@ -1,5 +1,6 @@
-import { registerWidgets } from '@/widgets/registerWidgets';
 import { registerRootComponent } from 'expo';
+
+import { registerWidgets } from '@/widgets/registerWidgets';
 
 import { DevApp } from './DevApp';
 

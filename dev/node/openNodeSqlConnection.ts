@@ -1,5 +1,6 @@
-import type { SqlConnection } from '@/platform/sql/SqlConnection';
 import { Database } from 'node-sqlite3-wasm';
+
+import type { SqlConnection } from '@/platform/sql/SqlConnection';
 
 /**
  * Opens an in-memory SQLite database in Node, for tests, benchmarks and tools. The driver returns rows as objects,

@@ -1,13 +1,13 @@
 import { Semaphore } from 'async-mutex';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
+import type { PlatformServices } from '@/platform/PlatformServices';
+import type { SqlConnection, SqlValue } from '@/platform/sql/SqlConnection';
+
 import type { Database, DatabaseChange, Orm } from './Database';
 import { runMigrations } from './migrations/runMigrations';
 import { runInSqlTransaction } from './runInSqlTransaction';
 import { insertDefaultCategories } from './settings/categoryRepository';
-
-import type { PlatformServices } from '@/platform/PlatformServices';
-import type { SqlConnection, SqlValue } from '@/platform/sql/SqlConnection';
 
 const MAX_CONCURRENT_QUERIES = 16;
 

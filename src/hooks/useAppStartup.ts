@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { DatabaseLockedError } from '@/platform/sql/SqlConnection';
 import { logError } from '@/lib/logError';
 import type { PlatformServices } from '@/platform/PlatformServices';
+import { DatabaseLockedError } from '@/platform/sql/SqlConnection';
 import { type AppServices, createAppServices, startAppServices } from '@/services/AppServices';
 
 type Startup =

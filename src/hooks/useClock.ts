@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useAppServices } from './useAppServices';
-
 import type { Day, Time } from '@/schemas/fields';
+
+import { useAppServices } from './useAppServices';
 
 /** Follows midnight and time zone changes while the app is open. */
 export function useToday(): Day {

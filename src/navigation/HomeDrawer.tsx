@@ -2,16 +2,16 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
 import { useState } from 'react';
 
-import { TabBar } from './TabBar';
-
-import { useLayout } from '@/hooks/ui/useLayout';
 import { DrawerPanel } from '@/components/app/DrawerPanel';
 import { InertView } from '@/components/ui/overlays/InertView';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { CalendarScreen } from '@/screens/calendar/CalendarScreen';
 import { LogScreen } from '@/screens/log/LogScreen';
 import { NotesScreen } from '@/screens/notes/NotesScreen';
 import { SchoolScreen } from '@/screens/school/SchoolScreen';
 import { TasksScreen } from '@/screens/tasks/TasksScreen';
+
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator({
     screenOptions: { headerShown: false },

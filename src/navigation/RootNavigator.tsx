@@ -3,6 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GlobalCommands } from '@/components/app/GlobalCommands';
+import { NotificationLinkHandler } from '@/components/reminders/NotificationLinkHandler';
+import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
+import { useTheme } from '@/hooks/ui/useTheme';
+
 import { HomeDrawer } from './HomeDrawer';
 import { accountScreens } from './accountScreens';
 import { logScreens } from './logScreens';
@@ -11,11 +16,6 @@ import { plannerScreens } from './plannerScreens';
 import { premiumScreens } from './premiumScreens';
 import { reminderScreens } from './reminderScreens';
 import { schoolScreens } from './schoolScreens';
-
-import { GlobalCommands } from '@/components/app/GlobalCommands';
-import { NotificationLinkHandler } from '@/components/reminders/NotificationLinkHandler';
-import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
-import { useTheme } from '@/hooks/ui/useTheme';
 
 const RootStack = createNativeStackNavigator({
     // From iOS 26 a swipe anywhere goes back by default, which would take swipes from pagers and the ink canvas.

@@ -1,17 +1,17 @@
-import { editorOptions } from './screenOptions';
-
-import { CalendarsScreen } from '@/screens/externalCalendars/CalendarsScreen';
-import { EditExternalEventScreen } from '@/screens/externalCalendars/EditExternalEventScreen';
-import { ExternalEventScreen } from '@/screens/externalCalendars/ExternalEventScreen';
 import { DayScreen } from '@/screens/calendar/DayScreen';
 import { EditEventScreen } from '@/screens/events/EditEventScreen';
 import { EventScreen } from '@/screens/events/EventScreen';
 import { ImportEventsScreen } from '@/screens/events/ImportEventsScreen';
 import { NewEventScreen } from '@/screens/events/NewEventScreen';
+import { CalendarsScreen } from '@/screens/externalCalendars/CalendarsScreen';
+import { EditExternalEventScreen } from '@/screens/externalCalendars/EditExternalEventScreen';
+import { ExternalEventScreen } from '@/screens/externalCalendars/ExternalEventScreen';
 import { CategoriesScreen } from '@/screens/settings/CategoriesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { EditTaskScreen } from '@/screens/tasks/EditTaskScreen';
 import { NewTaskScreen } from '@/screens/tasks/NewTaskScreen';
+
+import { editorOptions } from './screenOptions';
 
 export const plannerScreens = {
     Day: { screen: DayScreen, linking: 'day/:day' },

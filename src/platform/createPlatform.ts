@@ -5,7 +5,6 @@ import { Linking, Platform } from 'react-native';
 
 import type { PlatformServices } from './PlatformServices';
 import { createDeviceCalendarSource } from './calendars/createDeviceCalendarSource';
-import { systemGoogleAccess } from './google/systemGoogleAccess';
 import { systemClock } from './clock/systemClock';
 import { systemCommandSource } from './commands/systemCommandSource';
 import { readAppConfig } from './config/readAppConfig';
@@ -14,6 +13,7 @@ import { createPremiumPlatform } from './createPremiumPlatform';
 import { createReminderPlatform } from './createReminderPlatform';
 import { createSyncPlatform } from './createSyncPlatform';
 import { systemDocumentExchange } from './documents/systemDocumentExchange';
+import { systemGoogleAccess } from './google/systemGoogleAccess';
 import { systemHaptics } from './haptics/systemHaptics';
 import { systemLifecycle } from './lifecycle/systemLifecycle';
 import { readLocalePreferences } from './locale/readLocalePreferences';

@@ -1,5 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { createQueryClient, invalidateTables } from '@/lib/queryClient';
+import type { PlatformServices } from '@/platform/PlatformServices';
+import { startClockUpdates } from '@/stores/clockStore';
+import { createOverlayStore, type OverlayStore } from '@/stores/overlayStore';
+
 import { type CoreServices, createCoreServices } from './CoreServices';
 import {
     createExternalCalendarServices,
@@ -11,11 +16,6 @@ import { createPremiumServices, type PremiumServices } from './premium/PremiumSe
 import { createReminderServices, type ReminderServices } from './reminders/ReminderServices';
 import { createSharingServices, type SharingServices } from './sharing/SharingServices';
 import { createSyncServices, type SyncServices } from './sync/SyncServices';
-
-import { createQueryClient, invalidateTables } from '@/lib/queryClient';
-import type { PlatformServices } from '@/platform/PlatformServices';
-import { startClockUpdates } from '@/stores/clockStore';
-import { createOverlayStore, type OverlayStore } from '@/stores/overlayStore';
 
 export interface AppServices extends CoreServices {
     queryClient: QueryClient;

@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { loadPersistedStore } from './loadPersistedStore';
-
 import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { type Settings, settingsSchema } from '@/schemas/settings/settings';
+
+import { loadPersistedStore } from './loadPersistedStore';
 
 export type SettingsStore = StoreApi<Settings>;
 

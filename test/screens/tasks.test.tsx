@@ -1,11 +1,11 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
+import { getDefaultCategoryId } from '@/domain/settings/defaultCategories';
+import type { Task } from '@/schemas/tasks/task';
+
 import { buildTask } from '../support/builders';
 import { enterText, pickValue, pressButton, pressControl, runAccessibilityAction } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-
-import { getDefaultCategoryId } from '@/domain/settings/defaultCategories';
-import type { Task } from '@/schemas/tasks/task';
 
 function renderTasks(tasks: Task[] = [buildTask({ title: 'Pay rent' })]) {
     return renderApp({ path: '/tasks', records: { task: tasks } });

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { convertLocalToInstant } from '@/domain/dates/timeZones';
+import type { PlatformServices } from '@/platform/PlatformServices';
+import type { AppConfig } from '@/platform/config/AppConfig';
+import type { LocalePreferences } from '@/platform/locale/LocalePreferences';
+import type { KeyValueStore } from '@/platform/storage/KeyValueStore';
+import type { Day, Time } from '@/schemas/fields';
+
 import { openNodeSqlConnection } from '../../dev/node/openNodeSqlConnection';
 
 import { createFakeCalendarSource } from './createFakeCalendarSource';
@@ -8,13 +15,6 @@ import { createTestLogPlatform } from './createTestLogPlatform';
 import { createTestPremiumPlatform } from './createTestPremiumPlatform';
 import { createTestReminderPlatform } from './createTestReminderPlatform';
 import { createTestSyncPlatform } from './createTestSyncPlatform';
-
-import { convertLocalToInstant } from '@/domain/dates/timeZones';
-import type { PlatformServices } from '@/platform/PlatformServices';
-import type { AppConfig } from '@/platform/config/AppConfig';
-import type { LocalePreferences } from '@/platform/locale/LocalePreferences';
-import type { KeyValueStore } from '@/platform/storage/KeyValueStore';
-import type { Day, Time } from '@/schemas/fields';
 
 export interface TestClockOptions {
     currentDate?: Day;

@@ -1,9 +1,9 @@
 import { act, fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
-import { getOpenPicker } from './dateTimePickerMock';
-
 import { decodeWallTime, encodeWallTime, type LocalDateTime } from '@/domain/dates/timeZones';
+
+import { getOpenPicker } from './dateTimePickerMock';
 
 /** Waits for the control with this role and accessible name, and presses it. */
 export async function pressControl(role: Role, name: string | RegExp): Promise<void> {

@@ -1,11 +1,11 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
-import { createTestPlatform, type TestClockOptions, type TestPlatform } from './createTestPlatform';
-import { openTestDatabase, type TestRecords } from './openTestDatabase';
-
 import { App } from '@/App';
 import type { Settings } from '@/schemas/settings/settings';
+
+import { createTestPlatform, type TestClockOptions, type TestPlatform } from './createTestPlatform';
+import { openTestDatabase, type TestRecords } from './openTestDatabase';
 
 interface RenderAppOptions extends TestClockOptions {
     /** The link that opens the app, such as `/day/2027-01-14`. */

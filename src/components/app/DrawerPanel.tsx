@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DrawerLink, DrawerToggle } from './DrawerRows';
-
 import { CalendarToggles } from '@/components/externalCalendars/CalendarToggles';
 import { PremiumDrawerLink } from '@/components/premium/PremiumDrawerLink';
 import { RemindersDrawerLink } from '@/components/reminders/RemindersDrawerLink';
@@ -17,6 +15,8 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { spacing } from '@/constants/layout';
 import { useAllCategories } from '@/hooks/settings/useCategories';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/useSetting';
+
+import { DrawerLink, DrawerToggle } from './DrawerRows';
 
 export function DrawerPanel() {
     const { t } = useTranslation();

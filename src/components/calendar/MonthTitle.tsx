@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MonthPickerSheet } from './MonthPickerSheet';
-
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,6 +9,8 @@ import { sizes, spacing } from '@/constants/layout';
 import { formatMonth, formatMonthName } from '@/domain/dates/dateLabels';
 import { getYear, type Month } from '@/domain/dates/months';
 import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
+
+import { MonthPickerSheet } from './MonthPickerSheet';
 
 /** Approximate widths in the title font, used to choose between "September" and "Sep". */
 const LETTER_WIDTH = 12;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PeerPickerRow } from '@/components/sharing/PeerPickerRow';
 import { CategoryChips } from '@/components/settings/CategoryChips';
+import { PeerPickerRow } from '@/components/sharing/PeerPickerRow';
 import { RowCard } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { FormScreen } from '@/components/ui/FormScreen';

@@ -1,15 +1,15 @@
-import { AddTaskRows } from './AddTaskRows';
-import { DueItemRow } from './DueItemRow';
-import { SortableTaskList } from './SortableTaskList';
-import { TaskGroupFrame } from './TaskGroupFrame';
-import { formatTaskProgress } from './formatTaskProgress';
-
 import { Text } from '@/components/ui/Text';
 import { findRelativeDayName, formatDate, formatShortDay, formatWeekday } from '@/domain/dates/dateLabels';
 import { getWeekday } from '@/domain/dates/days';
 import type { TaskGroup } from '@/hooks/tasks/useTasks';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
+
+import { AddTaskRows } from './AddTaskRows';
+import { DueItemRow } from './DueItemRow';
+import { SortableTaskList } from './SortableTaskList';
+import { TaskGroupFrame } from './TaskGroupFrame';
+import { formatTaskProgress } from './formatTaskProgress';
 
 interface DayTaskGroupProps {
     day: Day;

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { DueItemRow } from './DueItemRow';
-import { SwipeableTaskRow } from './SwipeableTaskRow';
-import { TaskGroupFrame } from './TaskGroupFrame';
-
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -11,6 +7,10 @@ import { findRelativeDayName, formatDate } from '@/domain/dates/dateLabels';
 import { useTaskActions } from '@/hooks/tasks/useTaskActions';
 import type { TaskGroup } from '@/hooks/tasks/useTasks';
 import { useToday } from '@/hooks/useClock';
+
+import { DueItemRow } from './DueItemRow';
+import { SwipeableTaskRow } from './SwipeableTaskRow';
+import { TaskGroupFrame } from './TaskGroupFrame';
 
 interface OverdueTaskGroupProps {
     group: TaskGroup;

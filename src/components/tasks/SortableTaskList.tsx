@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { SwipeableTaskRow } from './SwipeableTaskRow';
-
 import type { RowAction } from '@/components/ui/ChecklistRow';
 import { Icon } from '@/components/ui/Icon';
 import { sizes, spacing } from '@/constants/layout';
 import { useTaskActions } from '@/hooks/tasks/useTaskActions';
 import { useHaptics } from '@/hooks/ui/useHaptics';
 import type { Task } from '@/schemas/tasks/task';
+
+import { SwipeableTaskRow } from './SwipeableTaskRow';
 
 /** The tasks of one day, which a drag on the handle reorders. */
 export function SortableTaskList({ tasks }: { tasks: Task[] }) {

@@ -4,11 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { TaskRow, type TaskRowProps } from './TaskRow';
-
-import { IconButton } from '@/components/ui/IconButton';
-import { useLayout } from '@/hooks/ui/useLayout';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { ANIMATION_DURATION_MS, spacing } from '@/constants/layout';
 import { formatRelativeDay } from '@/domain/dates/dateLabels';
@@ -16,7 +13,10 @@ import { getPostponedDay } from '@/domain/tasks/getPostponedDay';
 import { useTaskActions } from '@/hooks/tasks/useTaskActions';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useHaptics } from '@/hooks/ui/useHaptics';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useToday } from '@/hooks/useClock';
+
+import { TaskRow, type TaskRowProps } from './TaskRow';
 
 const ACTIVATION_DISTANCE = 12;
 const POSTPONE_DISTANCE = 88;

@@ -1,9 +1,9 @@
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-
 import { radii, sizes } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useHaptics } from '@/hooks/ui/useHaptics';
+
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 export interface AddButtonProps {
     /** The accessible name. */

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { textVariants } from '@/constants/typography';
+import type { SaveStatus } from '@/services/records/RecordEditor';
+
 import { FieldError } from './FieldError';
 import { Notice } from './Notice';
 import { Text } from './Text';
-
-import { textVariants } from '@/constants/typography';
-import type { SaveStatus } from '@/services/records/RecordEditor';
 
 interface AutosaveStatusProps {
     /** The result of `useRecordEditor`. */

@@ -1,11 +1,11 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { radii, sizes, spacing } from '@/constants/layout';
+import { useTheme } from '@/hooks/ui/useTheme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { radii, sizes, spacing } from '@/constants/layout';
-import { useTheme } from '@/hooks/ui/useTheme';
 
 const variantTones = {
     primary: { background: 'accent', foreground: 'onAccent' },

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { sizes, spacing } from '@/constants/layout';
+import { useHaptics } from '@/hooks/ui/useHaptics';
+
 import { CheckCircle } from './CheckCircle';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { sizes, spacing } from '@/constants/layout';
-import { useHaptics } from '@/hooks/ui/useHaptics';
 
 export interface RowAction {
     label: string;

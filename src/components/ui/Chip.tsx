@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
+import { radii, sizes } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
 import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { radii, sizes } from '@/constants/layout';
-import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 interface ChipFaceProps {
     label: string;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-
 import { radii, sizes } from '@/constants/layout';
 import { palette, paletteColorNames } from '@/constants/palette';
+
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 export function ColorPicker({ value, onChange }: { value: string; onChange: (color: string) => void }) {
     const { t } = useTranslation();

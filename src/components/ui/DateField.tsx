@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { PickerButton } from './pickers/PickerButton';
-import { PickerFace } from './pickers/PickerFace';
-
 import { formatRelativeDay, formatShortDay } from '@/domain/dates/dateLabels';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
+
+import { PickerButton } from './pickers/PickerButton';
+import { PickerFace } from './pickers/PickerFace';
 
 interface DateFieldProps {
     label: string;

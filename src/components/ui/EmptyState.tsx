@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/layout';
+
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
-
-import { spacing } from '@/constants/layout';
 
 interface EmptyStateProps {
     icon: IconName;

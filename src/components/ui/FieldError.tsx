@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/layout';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-import { spacing } from '@/constants/layout';
 
 export function FieldError({ message }: { message: string | null | undefined }) {
     if (!message) {

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/layout';
+import { useCommands } from '@/hooks/ui/useCommands';
+
 import { AddButton, type AddButtonProps } from './AddButton';
 import { ToastOutlet } from './overlays/ToastOutlet';
-
-import { useCommands } from '@/hooks/ui/useCommands';
-import { spacing } from '@/constants/layout';
 
 interface FloatingControlsProps {
     addButton?: AddButtonProps;

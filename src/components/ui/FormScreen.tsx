@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { sizes, spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
 import { Button } from './Button';
 import { ScrollContent } from './ScrollContent';
 import { StackScreen, type StackScreenProps } from './StackScreen';
-
-import { sizes, spacing } from '@/constants/layout';
-import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 interface FormScreenProps extends Pick<StackScreenProps, 'title' | 'actions' | 'children'> {
     /** Defaults to "Save". */

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
-
 import { radii, sizes } from '@/constants/layout';
 import type { ThemeColorName } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface IconButtonProps {
     icon: IconName;

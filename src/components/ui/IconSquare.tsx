@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-
 import { radii } from '@/constants/layout';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getTint } from '@/lib/colors';
+
+import { Icon, type IconName } from './Icon';
 
 const DEFAULT_SIZE = 32;
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { sizes } from '@/constants/layout';
+import { titleSchema } from '@/schemas/fields';
+
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { TextInput } from './TextInput';
-
-import { sizes } from '@/constants/layout';
-import { titleSchema } from '@/schemas/fields';
 
 interface InlineAddRowProps {
     label: string;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { spacing } from '@/constants/layout';
+import type { ThemeColorName } from '@/constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
+import { useTheme } from '@/hooks/ui/useTheme';
+
 import { Icon, type IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Row } from './Row';
 import { Text } from './Text';
-
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
-import { useTheme } from '@/hooks/ui/useTheme';
-import { spacing } from '@/constants/layout';
-import type { ThemeColorName } from '@/constants/theme';
 
 export interface ListRowProps {
     title: string;

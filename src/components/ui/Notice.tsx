@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { radii, spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-
-import { radii, spacing } from '@/constants/layout';
-import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 interface NoticeProps {
     text: string;

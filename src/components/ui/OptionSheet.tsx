@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/layout';
+
 import { RowCard } from './Card';
 import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-
-import { spacing } from '@/constants/layout';
 
 export interface Option<Value> {
     value: Value;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from './Notice';
-
 import { useAppServices } from '@/hooks/useAppServices';
+
+import { Notice } from './Notice';
 
 /** Takes the place of a section whose permission the user denied. */
 export function PermissionNotice() {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { Touchable } from './Touchable';
-
 import { sizes, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+import { Touchable } from './Touchable';
 
 interface RowProps extends Omit<ViewProps, 'hitSlop'> {
     children: ReactNode;
@@ -40,6 +40,8 @@ const useStyles = createThemedStyles((colors) => ({
         paddingHorizontal: spacing.card,
         borderTopWidth: 1,
         borderTopColor: colors.border,
-        backgroundColor: colors.surface
+        backgroundColor: colors.surface,
+        // The card clips its content, so the focus outline is drawn inside the row.
+        outlineOffset: -2
     }
 }));

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
-
 import { spacing } from '@/constants/layout';
+
+import { Text } from './Text';
 
 interface SectionTitleProps {
     title: string;

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
 import { radii, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useHaptics } from '@/hooks/ui/useHaptics';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
     /** The accessible name of the group. */

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
+import { useConfirmDiscard } from '@/hooks/ui/useConfirmDiscard';
+import { useLayout } from '@/hooks/ui/useLayout';
+
 import { Text } from './Text';
 import { DialogFrame } from './overlays/DialogFrame';
 import { Overlay } from './overlays/Overlay';
 import { SheetFrame } from './overlays/SheetFrame';
-
-import { useConfirmDiscard } from '@/hooks/ui/useConfirmDiscard';
-import { useLayout } from '@/hooks/ui/useLayout';
 
 const MAX_DIALOG_WIDTH = 480;
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { sizes, spacing } from '@/constants/layout';
+import { useTheme } from '@/hooks/ui/useTheme';
+
 import type { AddButtonProps } from './AddButton';
 import { FloatingControls } from './FloatingControls';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-import { sizes, spacing } from '@/constants/layout';
-import { useTheme } from '@/hooks/ui/useTheme';
 
 export interface StackScreenProps {
     title?: string;

@@ -1,8 +1,8 @@
 import { Switch } from 'react-native';
 
-import { ListRow, type ListRowProps } from './ListRow';
-
 import { useTheme } from '@/hooks/ui/useTheme';
+
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> {
     value: boolean;

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { sizes } from '@/constants/layout';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { useAppServices } from '@/hooks/useAppServices';
+
 import type { AddButtonProps } from './AddButton';
 import { FloatingControls } from './FloatingControls';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-import { useAppServices } from '@/hooks/useAppServices';
-import { sizes } from '@/constants/layout';
-import { useLayout } from '@/hooks/ui/useLayout';
-import { useTheme } from '@/hooks/ui/useTheme';
 
 interface TabScreenProps {
     /** Text, or an element that replaces the heading. */

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
-
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getTint } from '@/lib/colors';
+
+import { Text } from './Text';
 
 export function Tag({ label, color }: { label: string; color: string }) {
     const tint = getTint(useTheme(), color);

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
 import { sizes } from '@/constants/layout';
 import type { ThemeColorName } from '@/constants/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface TextButtonProps {
     label: string;

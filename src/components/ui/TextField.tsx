@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { radii, sizes, spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { TextInput, type TextInputProps } from './TextInput';
-
-import { radii, sizes, spacing } from '@/constants/layout';
-import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 export interface TextFieldProps extends TextInputProps {
     /** `box` stands alone; `row` belongs in a `RowCard`. */

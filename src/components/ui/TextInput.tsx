@@ -6,10 +6,10 @@ import {
     StyleSheet
 } from 'react-native';
 
-import { SheetTextInput } from './SheetTextInput';
-
 import { type TextVariant, textVariants } from '@/constants/typography';
 import { useTheme } from '@/hooks/ui/useTheme';
+
+import { SheetTextInput } from './SheetTextInput';
 
 export const IsInsideSheetContext = createContext(false);
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { PickerButton } from './pickers/PickerButton';
-import { PickerFace } from './pickers/PickerFace';
-
 import { useTimeFormatter } from '@/hooks/settings/useTimeFormatter';
 import { useToday } from '@/hooks/useClock';
 import type { Time } from '@/schemas/fields';
+
+import { PickerButton } from './pickers/PickerButton';
+import { PickerFace } from './pickers/PickerFace';
 
 interface TimeFieldProps {
     label: string;

@@ -1,11 +1,11 @@
 import { between, isNotNull, ne } from 'drizzle-orm';
 
+import type { DayMarker } from '@/domain/calendar/DayMarker';
+import type { DayRange } from '@/domain/dates/days';
+
 import type { Orm } from '../Database';
 
 import { dayPageTable } from './dayPageTable';
-
-import type { DayMarker } from '@/domain/calendar/DayMarker';
-import type { DayRange } from '@/domain/dates/days';
 
 export async function listDayPageMarkers(orm: Orm, { firstDay, lastDay }: DayRange): Promise<DayMarker[]> {
     const pages = await orm

@@ -1,9 +1,9 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import { dayPageSchema } from '@/schemas/calendar/dayPage';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const dayPageTable = sqliteTable('day_pages', {
     id: text('id').primaryKey(),

@@ -1,13 +1,5 @@
 import { getTableColumns } from 'drizzle-orm';
 
-import type { Orm, Transaction } from '../Database';
-import { findRecord } from '../records/recordReads';
-import { deleteRecords, saveRecords } from '../records/recordWrites';
-import { copyShares } from '../sharing/sentShareRepository';
-
-import { matchNearRange } from './eventColumns';
-import { eventTable } from './eventTable';
-
 import type { DayRange } from '@/domain/dates/days';
 import {
     buildLocalEvent,
@@ -16,6 +8,14 @@ import {
     removeOccurrences
 } from '@/domain/events/recurrence/editSeries';
 import type { EventDraft, LocalEvent, SeriesScope } from '@/schemas/events/event';
+
+import type { Orm, Transaction } from '../Database';
+import { findRecord } from '../records/recordReads';
+import { deleteRecords, saveRecords } from '../records/recordWrites';
+import { copyShares } from '../sharing/sentShareRepository';
+
+import { matchNearRange } from './eventColumns';
+import { eventTable } from './eventTable';
 
 const { spanStart, spanEnd, hasLongSpan, searchText, ...eventColumns } = getTableColumns(eventTable);
 

@@ -1,8 +1,8 @@
+import type { SqlConnection } from '@/platform/sql/SqlConnection';
+
 import { runInSqlTransaction } from '../runInSqlTransaction';
 
 import { migrations } from './migrations';
-
-import type { SqlConnection } from '@/platform/sql/SqlConnection';
 
 /** Thrown when a newer release of the app has migrated the database. */
 export class NewerDatabaseError extends Error {

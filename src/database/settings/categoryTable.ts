@@ -1,8 +1,8 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { categoryKinds, categorySchema } from '@/schemas/settings/category';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const categoryTable = sqliteTable('categories', {
     id: text('id').primaryKey(),

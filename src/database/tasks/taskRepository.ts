@@ -15,17 +15,17 @@ import {
     type SQL
 } from 'drizzle-orm';
 
+import type { DayRange } from '@/domain/dates/days';
+import { convertEpochToInstant } from '@/domain/dates/timeZones';
+import type { Day } from '@/schemas/fields';
+import type { Task, TaskDraft } from '@/schemas/tasks/task';
+
 import type { Orm, Transaction } from '../Database';
 import { findRecord } from '../records/recordReads';
 import { saveRecords, updateRecord } from '../records/recordWrites';
 import { categoryTable } from '../settings/categoryTable';
 
 import { taskTable } from './taskTable';
-
-import type { DayRange } from '@/domain/dates/days';
-import { convertEpochToInstant } from '@/domain/dates/timeZones';
-import type { Day } from '@/schemas/fields';
-import type { Task, TaskDraft } from '@/schemas/tasks/task';
 
 export interface TaskFilter {
     /** Selects one category, even a hidden one. */

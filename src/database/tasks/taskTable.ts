@@ -1,9 +1,9 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { defineSyncedTable } from '../records/SyncedTable';
-
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import { taskSchema } from '@/schemas/tasks/task';
+
+import { defineSyncedTable } from '../records/SyncedTable';
 
 export const taskTable = sqliteTable('tasks', {
     id: text('id').primaryKey(),

@@ -1,8 +1,8 @@
 import range from 'lodash/range';
 
-import type { CalendarItem } from './CalendarItem';
-
 import type { Day } from '@/schemas/fields';
+
+import type { CalendarItem } from './CalendarItem';
 
 export interface LaneItem {
     item: CalendarItem;

@@ -1,11 +1,11 @@
-import { type CalendarPosition, clipPositionToDay } from './CalendarItem';
-
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { formatTime } from '@/domain/dates/dateLabels';
 import { convertMinutesToTime } from '@/domain/dates/times';
 import { i18n } from '@/lib/i18n';
 import type { Day } from '@/schemas/fields';
 import type { ClockFormat } from '@/schemas/settings/settings';
+
+import { type CalendarPosition, clipPositionToDay } from './CalendarItem';
 
 /** Returns the one or two lines that state which part of `day` an item covers. */
 export function formatTimeColumn(position: CalendarPosition, day: Day, clockFormat: ClockFormat): [string, string?] {

@@ -1,11 +1,11 @@
-import { countDaysBetween } from './days';
-import { getYear, type Month } from './months';
-
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { dayjs } from '@/lib/dayjs';
 import { i18n } from '@/lib/i18n';
 import type { Day, Time } from '@/schemas/fields';
 import type { ClockFormat } from '@/schemas/settings/settings';
+
+import { countDaysBetween } from './days';
+import { getYear, type Month } from './months';
 
 function formatDay(day: Day, today: Day, format: 'short' | 'long' | 'date'): string {
     const key = getYear(day) === getYear(today) ? format : (`${format}WithYear` as const);

@@ -1,7 +1,7 @@
-import { DAY_FORMAT, type DayRange, getWeekRange } from './days';
-
 import { dayjs } from '@/lib/dayjs';
 import type { Day } from '@/schemas/fields';
+
+import { DAY_FORMAT, type DayRange, getWeekRange } from './days';
 
 /** A calendar month, as `YYYY-MM`. */
 export type Month = string;

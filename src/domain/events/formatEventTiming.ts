@@ -1,11 +1,11 @@
-import { getEventPosition } from './getEventPosition';
-
 import { formatLongDay, formatShortDay, formatTime } from '@/domain/dates/dateLabels';
 import { convertInstantToLocal } from '@/domain/dates/timeZones';
 import { i18n } from '@/lib/i18n';
 import type { EventTiming } from '@/schemas/events/event';
 import type { Day } from '@/schemas/fields';
 import type { ClockFormat } from '@/schemas/settings/settings';
+
+import { getEventPosition } from './getEventPosition';
 
 export interface Viewer {
     today: Day;

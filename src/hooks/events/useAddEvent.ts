@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Transaction } from '@/database/Database';
-import { useSetSharedPeers } from '@/hooks/sharing/useSharedPeers';
 import { createEvent } from '@/database/events/eventRepository';
 import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import { formatShortDay } from '@/domain/dates/dateLabels';
 import { getEventPosition } from '@/domain/events/getEventPosition';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
+import { useSetSharedPeers } from '@/hooks/sharing/useSharedPeers';
 import { useShowToast } from '@/hooks/ui/useShowToast';
 import type { EventDraft } from '@/schemas/events/event';
 import { createExternalEvent } from '@/services/externalCalendars/externalEventWrites';

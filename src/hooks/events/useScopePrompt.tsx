@@ -23,7 +23,7 @@ export function useScopePrompt(title: string) {
         return scopes.length === 0 ? 'all' : new Promise((resolve) => setRequest({ scopes, resolve }));
     }
 
-    function resolveRequest(scope: SeriesScope | null) {
+    function answerPrompt(scope: SeriesScope | null) {
         setRequest(null);
         request?.resolve(scope);
     }
@@ -31,7 +31,7 @@ export function useScopePrompt(title: string) {
     const scopeSheet = request && (
         <Sheet
             title={title}
-            onClose={() => resolveRequest(null)}
+            onClose={() => answerPrompt(null)}
         >
             <RowCard>
                 {request.scopes.map((scope) => (
@@ -40,7 +40,7 @@ export function useScopePrompt(title: string) {
                         icon={scopeIcons[scope]}
                         title={t(`events.scopes.${scope}`)}
                         hasChevron={false}
-                        onPress={() => resolveRequest(scope)}
+                        onPress={() => answerPrompt(scope)}
                     />
                 ))}
             </RowCard>

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import { i18n } from '@/lib/i18n';
 import type { Transaction } from '@/database/Database';
 import { revertChanges } from '@/database/records/revertChanges';
 import { useShowToast } from '@/hooks/ui/useShowToast';
 import { useAppServices } from '@/hooks/useAppServices';
+import { i18n } from '@/lib/i18n';
 import { logError } from '@/lib/logError';
 
 interface WriteOptions {

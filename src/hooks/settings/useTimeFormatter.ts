@@ -1,7 +1,7 @@
-import { useSetting } from './useSetting';
-
 import { formatTime } from '@/domain/dates/dateLabels';
 import type { Time } from '@/schemas/fields';
+
+import { useSetting } from './useSetting';
 
 /** Returns a function that formats a time in the user's clock format. */
 export function useTimeFormatter(): (time: Time) => string {

@@ -1,4 +1,3 @@
-import { i18n } from '@/lib/i18n';
 import { deleteRecords } from '@/database/records/recordWrites';
 import { createTask, moveOverdueTasks, reorderTask, setTaskDone, updateTask } from '@/database/tasks/taskRepository';
 import { formatShortDay } from '@/domain/dates/dateLabels';
@@ -6,6 +5,7 @@ import { getPostponedDay } from '@/domain/tasks/getPostponedDay';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useToday } from '@/hooks/useClock';
+import { i18n } from '@/lib/i18n';
 import type { Task, TaskDraft } from '@/schemas/tasks/task';
 
 export function useTaskActions() {

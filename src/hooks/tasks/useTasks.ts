@@ -1,18 +1,18 @@
 import groupBy from 'lodash/groupBy';
 
-import type { DueItem } from './DueItem';
-
-import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { categoryTable } from '@/database/settings/categoryTable';
 import { listOverdueTasks, listTasksOfDay, listUpcomingTasks } from '@/database/tasks/taskRepository';
 import { taskTable } from '@/database/tasks/taskTable';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
+import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { useReminderDueItems } from '@/hooks/reminders/useReminderDueItems';
 import { useAssignmentDueItems } from '@/hooks/school/useAssignmentDueItems';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 import type { Task } from '@/schemas/tasks/task';
+
+import type { DueItem } from './DueItem';
 
 const OVERDUE_PAGE_SIZE = 20;
 const UPCOMING_PAGE_SIZE = 60;

@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from './useTheme';
-
 import type { ThemeColors } from '@/constants/theme';
+
+import { useTheme } from './useTheme';
 
 /** Returns a hook for the style sheet of the current theme. `buildStyles` runs once per theme. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { DocumentExchange } from './DocumentExchange';
-
 import { MINUTE_MS } from '@/constants/time';
+
+import type { DocumentExchange } from './DocumentExchange';
 
 export const systemDocumentExchange: DocumentExchange = {
     async pickDocument(extension) {

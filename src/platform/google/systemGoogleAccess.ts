@@ -1,6 +1,7 @@
-import { encodeGoogleState } from '@protocol/google';
 import { AuthRequest, Prompt } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
+
+import { encodeGoogleState } from '@protocol/google';
 
 import type { GoogleAccess } from './GoogleAccess';
 import { getAuthReturnUrl, openAuthBrowser } from './authBrowser';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { eventSchema } from './event';
-
 import { i18n } from '@/lib/i18n';
 import { daySchema, timeSchema } from '@/schemas/fields';
+
+import { eventSchema } from './event';
 
 const { title, allDay, timeZone, categoryId, location, notes, repeatRule, alerts } = eventSchema.shape;
 

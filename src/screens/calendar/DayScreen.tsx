@@ -2,8 +2,6 @@ import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addDays } from '@/domain/dates/days';
-import { useCommands } from '@/hooks/ui/useCommands';
 import { DayPager, type DaySegment } from '@/components/calendar/day/DayPager';
 import { WeekStrip } from '@/components/calendar/day/WeekStrip';
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
@@ -11,6 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { formatLongDay } from '@/domain/dates/dateLabels';
+import { addDays } from '@/domain/dates/days';
+import { useCommands } from '@/hooks/ui/useCommands';
 import { useSetRouteParams } from '@/hooks/ui/useSetRouteParams';
 import { useToday } from '@/hooks/useClock';
 import { type Day, daySchema } from '@/schemas/fields';

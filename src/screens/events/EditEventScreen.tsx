@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSetSharedPeers, useSharedPeerIds } from '@/hooks/sharing/useSharedPeers';
 import { EventEditor } from '@/components/events/EventEditor';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import type { Transaction } from '@/database/Database';
@@ -10,6 +9,7 @@ import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import { isSeries } from '@/domain/events/recurrence/occurrences';
 import { type OccurrenceParams, useOccurrence } from '@/hooks/events/useOccurrence';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
+import { useSetSharedPeers, useSharedPeerIds } from '@/hooks/sharing/useSharedPeers';
 import { useFirstLoadedValue } from '@/hooks/ui/useFirstLoadedValue';
 import { type EventDraft, type SeriesScope, seriesScopes } from '@/schemas/events/event';
 import { type EventSubmission, moveLocalEvent } from '@/services/externalCalendars/externalEventWrites';

@@ -1,9 +1,9 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ShareRow } from '@/components/sharing/ShareControls';
 import { EventActions } from '@/components/events/EventActions';
 import { EventSummary } from '@/components/events/EventSummary';
+import { ShareRow } from '@/components/sharing/ShareControls';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';

@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFirstLoadedValue } from '@/hooks/ui/useFirstLoadedValue';
 import { TaskEditor } from '@/components/tasks/TaskEditor';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { pickChangedFields } from '@/domain/records/pickChangedFields';
 import { useRecord } from '@/hooks/records/useRecord';
 import { useTaskActions } from '@/hooks/tasks/useTaskActions';
+import { useFirstLoadedValue } from '@/hooks/ui/useFirstLoadedValue';
 import { taskDraftSchema } from '@/schemas/tasks/task';
 
 export function EditTaskScreen({ route }: StaticScreenProps<{ id: string }>) {

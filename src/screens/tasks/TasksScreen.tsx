@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RemindersPane } from '@/components/reminders/RemindersPane';
-import { SplitView } from '@/components/ui/SplitView';
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
+import { RemindersPane } from '@/components/reminders/RemindersPane';
 import { SearchButton } from '@/components/search/SearchButton';
 import { CategoryChips } from '@/components/settings/CategoryChips';
 import { DayTaskGroup } from '@/components/tasks/DayTaskGroup';
 import { OverdueTaskGroup } from '@/components/tasks/OverdueTaskGroup';
 import { KeyboardAwareListScroller } from '@/components/ui/KeyboardAwareListScroller';
+import { SplitView } from '@/components/ui/SplitView';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { sizes, spacing } from '@/constants/layout';
 import { useCategory } from '@/hooks/settings/useCategories';

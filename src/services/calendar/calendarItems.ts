@@ -1,4 +1,3 @@
-import { externalEventProvider } from '@/services/externalCalendars/externalEvents';
 import type { Orm } from '@/database/Database';
 import { listCategories } from '@/database/settings/categoryRepository';
 import { categoryTable } from '@/database/settings/categoryTable';
@@ -6,6 +5,7 @@ import { type CalendarItem, compareCalendarItems } from '@/domain/calendar/Calen
 import type { DayRange } from '@/domain/dates/days';
 import type { Category } from '@/schemas/settings/category';
 import { localEventProvider } from '@/services/events/localEventProvider';
+import { externalEventProvider } from '@/services/externalCalendars/externalEvents';
 import { anniversaryProvider } from '@/services/log/anniversaryProvider';
 import { classProvider } from '@/services/school/classProvider';
 import { examProvider } from '@/services/school/examProvider';

@@ -5,10 +5,10 @@ import { listDayPageMarkers } from '@/database/calendar/dayPageRepository';
 import { dayPageTable } from '@/database/calendar/dayPageTable';
 import { listDiaryMarkers } from '@/database/diary/diaryEntryRepository';
 import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
+import { categoryTable } from '@/database/settings/categoryTable';
 import type { DayMarker } from '@/domain/calendar/DayMarker';
 import type { DayRange } from '@/domain/dates/days';
 import type { Day } from '@/schemas/fields';
-import { categoryTable } from '@/database/settings/categoryTable';
 import { logMarkerProvider } from '@/services/log/logMarkerProvider';
 import { noteMarkerProvider } from '@/services/notes/noteMarkerProvider';
 

@@ -1,8 +1,8 @@
 import debounce from 'lodash/debounce';
 import uniq from 'lodash/uniq';
 
-import { clearTables } from '@/database/clearTables';
 import { MINUTE_MS } from '@/constants/time';
+import { clearTables } from '@/database/clearTables';
 import { externalTables, externalWriteTable } from '@/database/externalCalendars/externalTables';
 import { listExternalWrites } from '@/database/externalCalendars/externalWriteRepository';
 import type { DayRange } from '@/domain/dates/days';

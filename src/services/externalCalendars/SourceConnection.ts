@@ -4,11 +4,11 @@ import memoize from 'lodash/memoize';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ExternalWrite } from '@/database/externalCalendars/externalTables';
 import {
     listExternalCalendars,
     replaceExternalCalendars
 } from '@/database/externalCalendars/externalCalendarRepository';
+import type { ExternalWrite } from '@/database/externalCalendars/externalTables';
 import { listExternalWrites } from '@/database/externalCalendars/externalWriteRepository';
 import type { Month } from '@/domain/dates/months';
 import { getSourceName, type SourceName } from '@/domain/externalCalendars/ExternalEvent';

@@ -2,12 +2,12 @@ import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
-import { findRecord } from '@/database/records/recordReads';
 import type { Transaction } from '@/database/Database';
 import { createEvent } from '@/database/events/eventRepository';
 import { setExternalCategory } from '@/database/externalCalendars/externalEventRepository';
 import type { ExternalWrite } from '@/database/externalCalendars/externalTables';
 import { deleteExternalWrite, queueExternalWrite } from '@/database/externalCalendars/externalWriteRepository';
+import { findRecord } from '@/database/records/recordReads';
 import { deleteRecords } from '@/database/records/recordWrites';
 import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import { buildDetailsAt } from '@/domain/events/recurrence/occurrences';

@@ -2,8 +2,6 @@ import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import { buildDetailsAt } from '@/domain/events/recurrence/occurrences';
-import type { EventDraft } from '@/schemas/events/event';
 import type { Orm } from '@/database/Database';
 import { listExternalCalendars } from '@/database/externalCalendars/externalCalendarRepository';
 import {
@@ -15,10 +13,12 @@ import { type ExternalCalendar, externalTables } from '@/database/externalCalend
 import { listExternalWrites } from '@/database/externalCalendars/externalWriteRepository';
 import { addDays, type DayRange, doRangesOverlap } from '@/domain/dates/days';
 import { getEventPosition } from '@/domain/events/getEventPosition';
+import { buildDetailsAt } from '@/domain/events/recurrence/occurrences';
 import { getEventKey } from '@/domain/externalCalendars/ExternalEvent';
 import { applyPendingWrite, type CachedEvent } from '@/domain/externalCalendars/applyPendingWrite';
 import { removeDuplicateEvents } from '@/domain/externalCalendars/removeDuplicateEvents';
 import { i18n } from '@/lib/i18n';
+import type { EventDraft } from '@/schemas/events/event';
 import { daySchema } from '@/schemas/fields';
 import type { CalendarItemProvider } from '@/services/calendar/CalendarItemProvider';
 

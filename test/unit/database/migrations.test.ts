@@ -1,8 +1,8 @@
-import { openNodeSqlConnection } from '../../../dev/node/openNodeSqlConnection';
-import { openTestDatabase } from '../../support/openTestDatabase';
-
 import { NewerDatabaseError, runMigrations } from '@/database/migrations/runMigrations';
 import { recordTypes, syncedTables } from '@/database/records/syncedTables';
+
+import { openNodeSqlConnection } from '../../../dev/node/openNodeSqlConnection';
+import { openTestDatabase } from '../../support/openTestDatabase';
 
 const FIRST_SCRIPT = "CREATE TABLE items (name TEXT); INSERT INTO items VALUES ('first');";
 

@@ -3,8 +3,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarItemCard } from '../CalendarItemCard';
-
 import { DiaryCard } from '@/components/diary/DiaryCard';
 import { DayLogs } from '@/components/log/DayLogs';
 import { DayNotes } from '@/components/notes/DayNotes';
@@ -17,6 +15,8 @@ import { useCalendarItems } from '@/hooks/calendar/useCalendarContent';
 import { useTasksOfDay } from '@/hooks/tasks/useTasks';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { Day } from '@/schemas/fields';
+
+import { CalendarItemCard } from '../CalendarItemCard';
 
 /** Everything about one day. */
 export const DayOverview = memo(function DayOverview({ day }: { day: Day }) {

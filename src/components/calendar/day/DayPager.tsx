@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { DayOverview } from './DayOverview';
-import { DayPageEditor } from './DayPageEditor';
-
 import { Pager } from '@/components/ui/Pager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { sizes, spacing } from '@/constants/layout';
 import { daySequence } from '@/domain/calendar/calendarPeriods';
 import type { Day } from '@/schemas/fields';
+
+import { DayOverview } from './DayOverview';
+import { DayPageEditor } from './DayPageEditor';
 
 const segments = ['overview', 'page'] as const;
 

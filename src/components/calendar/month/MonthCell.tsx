@@ -1,11 +1,6 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { DayNumber } from '../DayNumber';
-
-import { getMarkerIcon, getMarkerLabel } from './markerViews';
-import { FOOTER_HEIGHT, MARKER_GAP, MARKER_SIZE } from './monthMetrics';
-
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { type DayMarker, selectVisibleMarkers } from '@/domain/calendar/DayMarker';
@@ -13,6 +8,11 @@ import { formatLongDay } from '@/domain/dates/dateLabels';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { i18n } from '@/lib/i18n';
 import type { Day } from '@/schemas/fields';
+
+import { DayNumber } from '../DayNumber';
+
+import { getMarkerIcon, getMarkerLabel } from './markerViews';
+import { FOOTER_HEIGHT, MARKER_GAP, MARKER_SIZE } from './monthMetrics';
 
 const TASK_COUNT_WIDTH = 20;
 const FOOTER_MARGIN = 6;

@@ -2,15 +2,15 @@ import chunk from 'lodash/chunk';
 import { memo, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { MonthWeek } from './MonthWeek';
-import { calculateMonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
-
 import { DAYS_PER_WEEK } from '@/constants/time';
 import { listDays } from '@/domain/dates/days';
 import { getMonthGridRange, type Month } from '@/domain/dates/months';
 import { type MonthContent, useMonthContent } from '@/hooks/calendar/useCalendarContent';
 import { useSetting } from '@/hooks/settings/useSetting';
 import type { Day } from '@/schemas/fields';
+
+import { MonthWeek } from './MonthWeek';
+import { calculateMonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
 
 const emptyContent: MonthContent = { items: [], undoneTaskCounts: {}, markersByDay: {} };
 

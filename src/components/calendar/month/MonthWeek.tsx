@@ -1,17 +1,17 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { MonthCell } from './MonthCell';
-import { type MonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
-import { WeekLanes } from './WeekLanes';
-
 import { Text } from '@/components/ui/Text';
 import { getWeekNumber, isDayInRange } from '@/domain/dates/days';
 import { getMonth, type Month } from '@/domain/dates/months';
+import type { MonthContent } from '@/hooks/calendar/useCalendarContent';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
-import type { MonthContent } from '@/hooks/calendar/useCalendarContent';
+
+import { MonthCell } from './MonthCell';
+import { WeekLanes } from './WeekLanes';
+import { type MonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
 
 interface MonthWeekProps {
     month: Month;

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { QuickAddForm } from './QuickAddForm';
-
 import { QuickAddLog } from '@/components/log/QuickAddLog';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Day } from '@/schemas/fields';
+
+import { QuickAddForm } from './QuickAddForm';
 
 const kinds = ['event', 'task', 'reminder', 'log'] as const;
 

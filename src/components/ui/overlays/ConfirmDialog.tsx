@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ConfirmationRequest } from '@/stores/overlayStore';
+
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Text } from '../Text';
 
 import { DialogFrame } from './DialogFrame';
 import { Overlay } from './Overlay';
-
-import type { ConfirmationRequest } from '@/stores/overlayStore';
 
 const MAX_WIDTH = 380;
 

@@ -5,13 +5,13 @@ import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { InertView } from './InertView';
-
-import { useRestoreFocus } from '@/hooks/ui/useRestoreFocus';
 import { ANIMATION_DURATION_MS } from '@/constants/layout';
 import { useDismissKey } from '@/hooks/ui/useDismissKey';
+import { useRestoreFocus } from '@/hooks/ui/useRestoreFocus';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { useAppServices } from '@/hooks/useAppServices';
+
+import { InertView } from './InertView';
 
 /** Renders `children` above the whole app on a backdrop. The backdrop, the back button and Escape call `onDismiss`. */
 export function Overlay({ onDismiss, children }: { onDismiss: () => void; children: ReactNode }) {

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { spacing } from '@/constants/layout';
+import { useAppServices } from '@/hooks/useAppServices';
+
 import { ConfirmDialog } from './ConfirmDialog';
 import { InertView } from './InertView';
 import { ToastOutlet } from './ToastOutlet';
-
-import { spacing } from '@/constants/layout';
-import { useAppServices } from '@/hooks/useAppServices';
 
 /** Shows sheets, dialogs and error toasts above `children`. */
 export function OverlayHost({ children }: PropsWithChildren) {

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IsInsideSheetContext } from '../TextInput';
-
 import { radii, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+import { IsInsideSheetContext } from '../TextInput';
 
 interface SheetFrameProps {
     label: string;

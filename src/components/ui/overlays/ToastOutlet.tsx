@@ -3,13 +3,13 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { Text } from '../Text';
-import { TextButton } from '../TextButton';
-
 import { ANIMATION_DURATION_MS, radii, sizes, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { OverlayState } from '@/stores/overlayStore';
+
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
 
 const TOAST_DURATION_MS = 6000;
 const ERROR_TOAST_DURATION_MS = 15_000;

@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { sizes } from '@/constants/layout';
+import { decodeWallTime, encodeWallTime } from '@/domain/dates/timeZones';
+import { useSetting } from '@/hooks/settings/useSetting';
+import { useTheme } from '@/hooks/ui/useTheme';
+
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 
 import type { PickerButtonProps } from './PickerButtonProps';
-
-import { sizes } from '@/constants/layout';
-import { decodeWallTime, encodeWallTime } from '@/domain/dates/timeZones';
-import { useSetting } from '@/hooks/settings/useSetting';
-import { useTheme } from '@/hooks/ui/useTheme';
 
 /** Opens the system's date or time picker: a dialog on Android, a sheet on iOS. */
 export function PickerButton({ mode, label, valueText, value, onChange, children }: PickerButtonProps) {

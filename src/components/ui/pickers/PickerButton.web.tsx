@@ -1,11 +1,11 @@
 import { type ChangeEvent, type CSSProperties, useState } from 'react';
 import { View } from 'react-native';
 
-import type { PickerButtonProps } from './PickerButtonProps';
-
 import { radii, sizes } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useTheme } from '@/hooks/ui/useTheme';
+
+import type { PickerButtonProps } from './PickerButtonProps';
 
 const dateLimits = { min: '1900-01-01', max: '2999-12-31' };
 

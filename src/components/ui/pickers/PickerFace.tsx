@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Text } from '../Text';
-
 import { spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+
+import { Text } from '../Text';
 
 export function PickerFace({ text, isInvalid }: { text: string; isInvalid?: boolean }) {
     const styles = useStyles();
