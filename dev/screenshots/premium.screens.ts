@@ -30,6 +30,9 @@ test('previews and purchase', async ({ page }) => {
 test('failed purchase', async ({ page }) => {
     await openApp(page, '/premium', ['billing-fails']);
     await getButton(page, 'Continue').click();
+    await page.getByRole('alert').waitFor();
+    // The app logs the failures that this scenario causes.
+    await page.clearConsoleMessages();
     await captureScreen(page, 'premium-failed');
     await getButton(page, 'Widget designs').click();
     await captureScreen(page, 'widgets-empty');

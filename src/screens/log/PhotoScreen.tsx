@@ -112,11 +112,11 @@ export function PhotoScreen({ route }: StaticScreenProps<{ id: string }>) {
                 onSlotChange={showPhoto}
             >
                 {photos.map(
-                    ({ id, photoKey }, index) =>
+                    (pagePhoto, index) =>
                         Math.abs(index - visibleIndex) <= 1 && (
                             <ZoomablePhoto
-                                key={id}
-                                photoKey={photoKey}
+                                key={pagePhoto.id}
+                                photo={pagePhoto}
                             />
                         )
                 )}

@@ -1,13 +1,16 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS } from '@/constants/layout';
+import type { LogEntryOf } from '@/schemas/log/logEntry';
 
 import { PhotoImage } from './PhotoImage';
 
 /** A photo that a pinch magnifies around the fingers until they lift. */
-export function ZoomablePhoto({ photoKey }: { photoKey: string }) {
+export function ZoomablePhoto({ photo: { photoKey, note } }: { photo: LogEntryOf<'photo'> }) {
+    const { t } = useTranslation();
     const scale = useSharedValue(1);
     const origin = useSharedValue([0, 0, 0]);
 
@@ -24,6 +27,10 @@ export function ZoomablePhoto({ photoKey }: { photoKey: string }) {
             touchAction="pan-x"
         >
             <View
+                accessible
+                role="img"
+                aria-label={note || t('log.photos.photo')}
+                tabIndex={0}
                 collapsable={false}
                 style={styles.frame}
             >
