@@ -10,7 +10,7 @@ import { openPostgresStorage } from '../api/openPostgresStorage';
 import { seedTestAccounts } from '../api/seedTestAccounts';
 import { startGoogleStandIn } from '../api/startGoogleStandIn';
 
-import { START_TIME, WEB_PORT, WEB_URL } from './browserSettings';
+import { START_TIME, WEB_PORT } from './browserSettings';
 import { getButton } from './openApp';
 
 const HOST = '127.0.0.1';
@@ -39,7 +39,7 @@ async function completeSignIn(page: Page, mailbox: Mailbox, email: string, displ
  * stand-in, at the address that the dev app derives.
  */
 export const testWithApi = test.extend<{ api: ApiFixture }>({
-    api: async ({}, runTest) => {
+    api: async ({ baseURL }, runTest) => {
         const apiPort = getApiPort(WEB_PORT);
         const { databaseUrl, mediaDirectory, removeStorage } = await createTemporaryStorage();
         const { closePool, ...storage } = await openPostgresStorage(databaseUrl, mediaDirectory);
@@ -50,7 +50,7 @@ export const testWithApi = test.extend<{ api: ApiFixture }>({
             ...storage,
             google,
             clock: { getCurrentTime: () => Date.parse(START_TIME) },
-            isOriginAllowed: (origin) => origin === WEB_URL
+            isOriginAllowed: (origin) => origin === baseURL
         };
         await seedTestAccounts(context);
         const server = await buildServer(context);

@@ -38,7 +38,7 @@ export async function upsertRows(
     keyColumns: SQLiteColumn[],
     rows: Record<string, unknown>[]
 ): Promise<void> {
-    const fields = Object.entries(getTableColumns(table));
+    const fields = Object.entries<SQLiteColumn>(getTableColumns(table));
     const names = fields.map(([, column]) => quoteName(column));
     const rowPlaceholders = `(${names.map(() => '?').join()})`;
     const assignments = names.map((name) => `${name} = excluded.${name}`);

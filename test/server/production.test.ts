@@ -80,7 +80,9 @@ describe('the production server', () => {
         const { api } = await signInOverHttp(server, 'owner@example.com');
         let exitCode: Promise<number | null> | undefined;
 
-        const reply = await interruptPush(api, () => (exitCode = server.stopServer()));
+        const reply = await interruptPush(api, () => {
+            exitCode = server.stopServer();
+        });
 
         expect(reply).toMatchObject({ acceptedRecords: [{ version: 1 }] });
         expect(await exitCode).toBe(0);

@@ -1,3 +1,4 @@
+import type { TaskControl } from '@/services/backup/ProgressTracker';
 import { openBackup } from '@/services/backup/openBackup';
 import { previewRestore, restoreBackup } from '@/services/backup/restoreBackup';
 import { writeBackup } from '@/services/backup/writeBackup';
@@ -9,7 +10,7 @@ import { createRecordAccess } from './createRecordAccess';
 import { createTestPlatform } from './createTestPlatform';
 import { openTestDatabase, type TestRecords } from './openTestDatabase';
 
-const idleControl = { signal: new AbortController().signal, onProgress: (_fraction: number): void => undefined };
+const idleControl: TaskControl = { signal: new AbortController().signal, onProgress: () => undefined };
 
 /** A signed-out device that exports to memory and restores from it. */
 export async function createBackupDevice(records: TestRecords = {}) {

@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter, AxiosError, AxiosHeaders } from 'axios';
+import axios, { type AxiosAdapter, AxiosError, AxiosHeaders, type InternalAxiosRequestConfig } from 'axios';
 import type { FastifyInstance } from 'fastify';
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
@@ -19,8 +19,8 @@ const methodSchema = z.enum(['get', 'post', 'put', 'patch', 'delete']);
 
 /** Hands each request to the routes of `server` without opening a socket. */
 function createInjectingAdapter(server: FastifyInstance): AxiosAdapter {
-    return async (config) => {
-        const { data: body }: { data?: string | ArrayBuffer } = config;
+    return async (config: InternalAxiosRequestConfig<string | ArrayBuffer>) => {
+        const body = config.data;
         const reply = await server.inject({
             method: methodSchema.parse(config.method),
             url: axios.getUri({ ...config, baseURL: '' }),
