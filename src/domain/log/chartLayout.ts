@@ -79,6 +79,15 @@ export function findNearestSampleIndex({ lines: [points = []] }: ChartLayout, x:
     return distances.indexOf(Math.min(...distances));
 }
 
+/** Replaces each height with the mean over up to `radius` points on each side. */
+export function smoothLine(points: ChartPoint[], radius: number): ChartPoint[] {
+    const heights = points.map(({ y }) => y);
+    return points.map(({ x }, index) => ({
+        x,
+        y: mean(heights.slice(Math.max(0, index - radius), index + radius + 1))
+    }));
+}
+
 /** Returns SVG path data, which Skia also reads. */
 export function buildLinePath(points: ChartPoint[]): string {
     return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${round(x, 1)} ${round(y, 1)}`).join(' ');

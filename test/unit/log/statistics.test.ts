@@ -1,4 +1,4 @@
-import { calculateTicks, findNearestSampleIndex, layOutChart } from '@/domain/log/chartLayout';
+import { calculateTicks, findNearestSampleIndex, layOutChart, smoothLine } from '@/domain/log/chartLayout';
 import { metrics } from '@/domain/log/logTypeRules';
 import { buildStepsEntry } from '@/domain/log/rules/stepsRule';
 import { getWindowRange, type Sample, summarizeSamples } from '@/domain/log/statistics';
@@ -128,6 +128,12 @@ describe('the chart', () => {
                 { x: 650, y: 33 }
             ]
         ]);
+    });
+
+    it('smooths a peak over its neighbours', () => {
+        const points = [0, 6, 0].map((y, x) => ({ x, y }));
+
+        expect(smoothLine(points, 1).map(({ y }) => y)).toEqual([3, 2, 3]);
     });
 
     it('selects the sample nearest to a touch', () => {

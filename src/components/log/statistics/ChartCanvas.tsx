@@ -1,7 +1,14 @@
 import { Canvas, Circle, Group, Line, Path } from '@shopify/react-native-skia';
 import compact from 'lodash/compact';
+import { memo } from 'react';
 
-import { buildLinePath, type ChartLayout, MAX_DOTTED_SAMPLE_COUNT } from '@/domain/log/chartLayout';
+import {
+    buildLinePath,
+    type ChartLayout,
+    type ChartPoint,
+    MAX_DOTTED_SAMPLE_COUNT,
+    smoothLine
+} from '@/domain/log/chartLayout';
 import { getSeriesColor } from '@/domain/log/logColors';
 import { useTheme } from '@/hooks/ui/useTheme';
 
@@ -11,8 +18,41 @@ interface ChartCanvasProps {
     selectedIndex: number | null;
 }
 
-/** Above this many samples, a thinner line keeps neighbouring peaks apart. */
-const MAX_BOLD_SAMPLE_COUNT = 90;
+/** Above this many samples, the line fades and a moving average shows the trend. */
+const MAX_PLAIN_SAMPLE_COUNT = 90;
+const SMOOTHING_RADIUS = 7;
+
+const strokeProps = { style: 'stroke', strokeCap: 'round', strokeJoin: 'round' } as const;
+
+/** Memoized, so that dragging the selection does not rebuild the paths. */
+const Series = memo(function Series({ points, color }: { points: ChartPoint[]; color: string }) {
+    const isDense = points.length > MAX_PLAIN_SAMPLE_COUNT;
+    return (
+        <Group color={color}>
+            {isDense && (
+                <Path
+                    {...strokeProps}
+                    path={buildLinePath(points)}
+                    strokeWidth={1}
+                    opacity={0.3}
+                />
+            )}
+            <Path
+                {...strokeProps}
+                path={buildLinePath(isDense ? smoothLine(points, SMOOTHING_RADIUS) : points)}
+                strokeWidth={2}
+            />
+            {points.length <= MAX_DOTTED_SAMPLE_COUNT &&
+                points.map((point, index) => (
+                    <Circle
+                        key={index}
+                        c={point}
+                        r={3.5}
+                    />
+                ))}
+        </Group>
+    );
+});
 
 export function ChartCanvas({ layout: { width, height, ticks, lines }, color, selectedIndex }: ChartCanvasProps) {
     const { colors } = useTheme();
@@ -39,26 +79,11 @@ export function ChartCanvas({ layout: { width, height, ticks, lines }, color, se
                 />
             )}
             {lines.map((points, seriesIndex) => (
-                <Group
+                <Series
                     key={seriesIndex}
+                    points={points}
                     color={getSeriesColor(color, seriesIndex)}
-                >
-                    <Path
-                        path={buildLinePath(points)}
-                        style="stroke"
-                        strokeWidth={points.length > MAX_BOLD_SAMPLE_COUNT ? 1 : 2}
-                        strokeCap="round"
-                        strokeJoin="round"
-                    />
-                    {points.length <= MAX_DOTTED_SAMPLE_COUNT &&
-                        points.map((point, index) => (
-                            <Circle
-                                key={index}
-                                c={point}
-                                r={3.5}
-                            />
-                        ))}
-                </Group>
+                />
             ))}
             {selectedPoints.map((point, seriesIndex) => (
                 <Group key={seriesIndex}>
