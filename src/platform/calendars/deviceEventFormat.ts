@@ -1,4 +1,4 @@
-import { type ExpoCalendarEvent, type RecurrenceRule } from 'expo-calendar';
+import type { ExpoCalendarEvent, RecurrenceRule } from 'expo-calendar';
 import { Platform } from 'react-native';
 
 import { SECOND_MS } from '@/constants/time';
