@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 
+import { DAY_MS } from '@/constants/time';
 import { deriveId } from '@/domain/records/deriveId';
 import { eventSchema, type LocalEvent } from '@/schemas/events/event';
 import { type Period, periodSchema } from '@/schemas/school/period';
@@ -10,6 +11,8 @@ import type { Share } from '@protocol/sharing';
 
 /** Above what a full grid holds in both alternating weeks. */
 const MAX_SHARED_PERIODS = 400;
+const EARLIEST_SERIES_START = '1900-01-01';
+const MAX_OCCURRENCE_MS = 366 * DAY_MS;
 
 const timetablePayloadSchema = z.object({
     timetable: timetableSchema,
@@ -29,9 +32,15 @@ export function buildTimetablePayload(timetable: Timetable, periods: Period[]): 
     return { timetable, periods: sortBy(periods, 'id') };
 }
 
+/** A series outside these limits can take seconds to expand, which would stall the recipient's calendar. */
+function isWithinExpansionLimits({ repeatRule, start, end }: LocalEvent): boolean {
+    return !repeatRule || (start >= EARLIEST_SERIES_START && Date.parse(end) - Date.parse(start) <= MAX_OCCURRENCE_MS);
+}
+
 /** Returns the event under the share's id, or null if the payload is malformed. */
 export function parseSharedEvent({ id, payload }: Share): LocalEvent | null {
-    return eventSchema.safeParse({ ...payload, id, categoryId: null, alerts: [], externalId: null }).data ?? null;
+    const { data } = eventSchema.safeParse({ ...payload, id, categoryId: null, alerts: [], externalId: null });
+    return data && isWithinExpansionLimits(data) ? data : null;
 }
 
 /** Returns null if the payload is malformed. Ids derive from the share's, so none can equal that of an own record. */

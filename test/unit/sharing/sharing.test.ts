@@ -235,6 +235,11 @@ describe('a malformed payload', () => {
         ['an unknown time zone', 'event', { ...eventPayload, timeZone: 'Mars/Olympus' }],
         ['an invalid rule', 'event', { ...eventPayload, repeatRule: 'FREQ=SOMETIMES' }],
         ['a rule that repeats every second', 'event', { ...eventPayload, repeatRule: 'FREQ=SECONDLY' }],
+        [
+            'a series of century-long occurrences',
+            'event',
+            { ...eventPayload, repeatRule: 'FREQ=DAILY', end: '2127-01-01T00:00:00.000Z' }
+        ],
         ['a timetable without periods', 'timetable', { timetable }],
         [
             'a timetable with a million rows',
