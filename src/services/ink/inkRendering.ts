@@ -15,14 +15,19 @@ export function recordStrokes(skia: SkiaApi, strokes: Stroke[], defaultColor: st
     const canvas = recorder.beginRecording(skia.XYWHRect(0, 0, PAGE_WIDTH, PAGE_HEIGHT));
     const paint = skia.Paint();
     const pathBuilder = skia.PathBuilder.Make();
-    for (const stroke of strokes) {
+    strokes.forEach((stroke, index) => {
         appendStrokeOutline(pathBuilder, stroke);
+        // Creating a path costs more than extending one, so opaque strokes of the same colour share it.
+        const next = strokes[index + 1];
+        if (stroke.tool === 'pen' && next?.tool === 'pen' && next.color === stroke.color) {
+            return;
+        }
         const path = pathBuilder.detach();
         paint.setColor(skia.Color(stroke.color ?? defaultColor));
         paint.setAlphaf(stroke.tool === 'highlighter' ? HIGHLIGHTER_OPACITY : 1);
         canvas.drawPath(path, paint);
         path.dispose();
-    }
+    });
     const picture = recorder.finishRecordingAsPicture();
     // CanvasKit garbage-collects pictures, but not paths, paints or recorders.
     pathBuilder.dispose();
