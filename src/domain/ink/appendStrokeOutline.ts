@@ -75,9 +75,13 @@ function appendEdge(path: PathSink, edge: EdgePoint[], oppositeEdge: EdgePoint[]
     'worklet';
     edge.forEach((point, index) => {
         const { x, y } = point;
+        const previous = edge[index - 1];
         const next = edge[index + 1];
+        if (previous && next && index % 2 === 1) {
+            // One curve through three points halves the calls into Skia, which dominate the time to load a page.
+            path.quadTo(2 * x - (previous.x + next.x) / 2, 2 * y - (previous.y + next.y) / 2, next.x, next.y);
+        }
         if (next) {
-            path.quadTo(x, y, (x + next.x) / 2, (y + next.y) / 2);
             return;
         }
         const end = oppositeEdge[0] ?? point;
