@@ -16,6 +16,51 @@ const SCOPES = [
     'https://www.googleapis.com/auth/calendar.calendarlist.readonly'
 ];
 
+export type SignInResult = 'connected' | 'cancelled' | 'scopesMissing';
+
+/** The OAuth tokens of one Google account. The access token stays in memory. */
+export interface GoogleSession {
+    signIn: () => Promise<SignInResult>;
+    signOut: () => Promise<void>;
+    /** Throws `unauthorized` only when Google has refused the refresh token. */
+    getAccessToken: () => Promise<string>;
+    discardAccessToken: () => void;
+}
+
+/** Returns null when the build has no server address or Google client id. */
+export function createGoogleSession({
+    config,
+    clock,
+    google,
+    network,
+    tokenStore
+}: PlatformServices): GoogleSession | null {
+    const { apiBaseUrl, googleClientId } = config;
+    if (!apiBaseUrl || !googleClientId) {
+        return null;
+    }
+    const server = createApiClient({ baseURL: apiBaseUrl, adapter: network.httpAdapter });
+    let accessToken: { value: string; expiresAt: number } | null = null;
+
+    async function requestTokens(grant: GoogleTokenRequest): Promise<GoogleTokenReply> {
+        try {
+            return googleTokenReplySchema.parse((await server.post(GOOGLE_TOKEN_PATH, grant)).data);
+        } catch (error) {
+            throw hasErrorCode(error, 'invalid_grant') ? new CalendarSourceError('unauthorized', error.message) : error;
+        }
+    }
+
+    async function storeTokens(reply: GoogleTokenReply): Promise<string> {
+        if (reply.refreshToken) {
+            await tokenStore.writeToken(REFRESH_TOKEN_KEY, reply.refreshToken);
+        }
+        accessToken = {
+            value: reply.accessToken,
+            expiresAt: clock.getCurrentTime() + reply.expiresInSeconds * SECOND_MS - MINUTE_MS
+        };
+        return reply.accessToken;
+    }
+
     return {
         async signIn() {
             const authorization = await google.requestAuthorization({
