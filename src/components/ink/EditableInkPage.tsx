@@ -52,6 +52,7 @@ export function EditableInkPage({ editor }: { editor: InkEditor }) {
             >
                 {toolbar}
                 <ScrollView
+                    tabIndex={0}
                     style={styles.scroller}
                     contentContainerStyle={styles.content}
                 >
