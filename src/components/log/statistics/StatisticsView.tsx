@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import uniq from 'lodash/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +39,8 @@ export function StatisticsView({ metricType, onMetricTypeChange }: StatisticsVie
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
+    // The row of chips scrolls, so the initial metric comes first to be visible.
+    const [orderedTypes] = useState(() => uniq([metricType, ...metricTypes]));
     const [dayCount, setDayCount] = useState(30);
     const [formRequest, setFormRequest] = useState<LogFormRequest | null>(null);
     const metricWindow = useMetricWindow(metricType, dayCount);
@@ -54,7 +57,7 @@ export function StatisticsView({ metricType, onMetricTypeChange }: StatisticsVie
                 isScrollable
                 label={t('log.statistics.metric')}
             >
-                {metricTypes.map((type) => (
+                {orderedTypes.map((type) => (
                     <Chip
                         key={type}
                         label={t(`log.types.${type}`)}
