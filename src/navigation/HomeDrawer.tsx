@@ -41,7 +41,7 @@ export const HomeDrawer = createDrawerNavigator({
     screenOptions: {
         headerShown: false,
         drawerType: 'front',
-        drawerStyle: { width: 304, maxWidth: '86%', borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+        drawerStyle: { width: 276, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
         // A swipe from the edge belongs to the calendar's pager; a swipe still closes the drawer.
         swipeEdgeWidth: 0
     },

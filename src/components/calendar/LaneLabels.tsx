@@ -7,6 +7,9 @@ import { useTheme } from '@/hooks/ui/useTheme';
 import { getTint } from '@/lib/colors';
 import { i18n } from '@/lib/i18n';
 
+const DOT_SIZE = 5;
+const MAX_OVERFLOW_DOT_COUNT = 3;
+
 type Frame = Pick<ViewStyle, 'top' | 'left' | 'width' | 'height'>;
 
 /** An item in one lane: a tinted bar, or a coloured dot with as much of the title as fits. */
@@ -33,7 +36,7 @@ export function LaneItemLabel({ item, isBar, frame }: { item: CalendarItem; isBa
         <View style={[styles.lane, frame]}>
             <ColorDot
                 color={item.color}
-                size={5}
+                size={DOT_SIZE}
             />
             <Text
                 isCompact
@@ -47,16 +50,25 @@ export function LaneItemLabel({ item, isBar, frame }: { item: CalendarItem; isBa
     );
 }
 
-export function LaneOverflowLabel({ count, frame }: { count: number; frame: Frame }) {
+/** The items that did not fit: a dot for each of the first few, and their number. */
+export function LaneOverflowLabel({ items, frame }: { items: CalendarItem[]; frame: Frame }) {
     return (
-        <Text
-            isCompact
-            variant="cell"
-            tone="textMuted"
-            style={[styles.overflow, frame]}
-        >
-            {i18n.t('calendar.overflow', { count })}
-        </Text>
+        <View style={[styles.lane, styles.overflow, frame]}>
+            {items.slice(0, MAX_OVERFLOW_DOT_COUNT).map(({ key, color }) => (
+                <ColorDot
+                    key={key}
+                    color={color}
+                    size={DOT_SIZE}
+                />
+            ))}
+            <Text
+                isCompact
+                variant="cell"
+                tone="textMuted"
+            >
+                {i18n.t('calendar.overflow', { count: items.length })}
+            </Text>
+        </View>
     );
 }
 
@@ -72,5 +84,5 @@ const styles = StyleSheet.create({
     bar: { paddingLeft: 4, borderRadius: 4 },
     // Wider than its lane, so that the lane clips the title and no ellipsis takes the room of letters.
     title: { width: '200%', maxWidth: '200%', flexShrink: 0 },
-    overflow: { position: 'absolute', paddingLeft: 10 }
+    overflow: { gap: 2 }
 });

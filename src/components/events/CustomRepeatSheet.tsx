@@ -1,5 +1,4 @@
 import upperFirst from 'lodash/upperFirst';
-import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +13,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
-import { formatWeekday } from '@/domain/dates/dateLabels';
-import { addDays, listWeekdays } from '@/domain/dates/days';
+import { WeekdayToggles } from '@/components/ui/WeekdayToggles';
+import { addDays } from '@/domain/dates/days';
 import { describeMonthlyMode, describeRule } from '@/domain/events/recurrence/describeRule';
 import {
     buildPattern,
@@ -26,7 +25,6 @@ import {
     type RepeatPattern,
     type RuleAnchor
 } from '@/domain/events/recurrence/repeatPattern';
-import { useSetting } from '@/hooks/settings/useSetting';
 
 const MAX_INTERVAL = 99;
 const MAX_COUNT = 999;
@@ -44,17 +42,11 @@ interface CustomRepeatSheetProps {
 
 export function CustomRepeatSheet({ rule, anchor, onChange, onClose }: CustomRepeatSheetProps) {
     const { t } = useTranslation();
-    const weekStart = useSetting('weekStart');
     const { startDay } = anchor;
     const [pattern, setPattern] = useState(() => (rule && parsePattern(rule, anchor)) || buildPattern(startDay));
     const { frequency, interval, weekdays, monthlyMode, lastDay, count } = pattern;
     const updatePattern = (fields: Partial<RepeatPattern>) => setPattern({ ...pattern, ...fields });
     const endsTooEarly = lastDay !== null && lastDay < startDay;
-
-    function toggleWeekday(weekday: number) {
-        const toggledWeekdays = xor(weekdays, [weekday]).sort();
-        updatePattern({ weekdays: toggledWeekdays.length > 0 ? toggledWeekdays : weekdays });
-    }
 
     function selectEndKind(kind: (typeof endKinds)[number]) {
         updatePattern({
@@ -91,17 +83,11 @@ export function CustomRepeatSheet({ rule, anchor, onChange, onClose }: CustomRep
                 </ListRow>
             </RowCard>
             {frequency === 'weekly' && (
-                <ChipRow label={t('events.repeat.days')}>
-                    {listWeekdays(weekStart).map((weekday) => (
-                        <Chip
-                            key={weekday}
-                            label={formatWeekday(weekday, 'initial')}
-                            accessibilityLabel={formatWeekday(weekday)}
-                            isSelected={weekdays.includes(weekday)}
-                            onPress={() => toggleWeekday(weekday)}
-                        />
-                    ))}
-                </ChipRow>
+                <WeekdayToggles
+                    label={t('events.repeat.days')}
+                    value={weekdays}
+                    onChange={(selection) => selection.length > 0 && updatePattern({ weekdays: selection.sort() })}
+                />
             )}
             {frequency === 'monthly' && (
                 <ChipRow label={t('events.repeat.days')}>

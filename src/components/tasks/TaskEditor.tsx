@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { CategoryChips } from '@/components/settings/CategoryChips';
 import { RowCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -15,6 +16,8 @@ import { addDays } from '@/domain/dates/days';
 import { useScreenForm } from '@/hooks/ui/useScreenForm';
 import { useToday } from '@/hooks/useClock';
 import { type TaskDraft, taskDraftSchema } from '@/schemas/tasks/task';
+
+const SUGGESTED_DAY_OFFSETS = [0, 1, 7];
 
 interface TaskEditorProps {
     title: string;
@@ -34,7 +37,9 @@ export function TaskEditor({ title, initialDraft, onSave, onDelete }: TaskEditor
     const { control } = form;
     const { field: dayField } = useController({ control, name: 'day' });
     const { field: categoryField } = useController({ control, name: 'categoryId' });
-    const suggestedDay = dayField.value === today ? addDays(today, 1) : today;
+    const suggestedDays = SUGGESTED_DAY_OFFSETS.map((offset) => addDays(today, offset)).filter(
+        (day) => day !== dayField.value
+    );
 
     function handleDelete() {
         leaveScreen();
@@ -76,17 +81,27 @@ export function TaskEditor({ title, initialDraft, onSave, onDelete }: TaskEditor
                     icon="calendar"
                     title={t('tasks.fields.day')}
                 >
-                    <Chip
-                        icon="corner-down-right"
-                        label={formatRelativeDay(suggestedDay, today)}
-                        onPress={() => dayField.onChange(suggestedDay)}
-                    />
                     <DateField
                         label={t('tasks.fields.day')}
                         value={dayField.value}
                         onChange={dayField.onChange}
                     />
                 </ListRow>
+            </RowCard>
+            <ChipRow
+                isScrollable
+                label={t('tasks.fields.suggestedDays')}
+            >
+                {suggestedDays.map((day) => (
+                    <Chip
+                        key={day}
+                        icon="corner-down-right"
+                        label={formatRelativeDay(day, today)}
+                        onPress={() => dayField.onChange(day)}
+                    />
+                ))}
+            </ChipRow>
+            <RowCard>
                 <FormTextField
                     multiline
                     control={control}

@@ -13,8 +13,8 @@ export interface LaneItem {
 
 export interface LaneLayout {
     laneItems: LaneItem[];
-    /** For each day, the number of items that did not fit. When it is positive, that day's last lane is free. */
-    hiddenCounts: number[];
+    /** For each day, the items that did not fit. When there are any, that day's last lane is free. */
+    hiddenItemsByDay: CalendarItem[][];
 }
 
 function listDayIndexes(days: Day[], item: CalendarItem): number[] {
@@ -46,8 +46,8 @@ export function assignLanes(days: Day[], items: CalendarItem[], laneCount: numbe
     const hiddenItems = allLaneItems.filter((laneItem) => !isVisible(laneItem));
     return {
         laneItems: allLaneItems.filter(isVisible),
-        hiddenCounts: days.map(
-            (_day, index) => hiddenItems.filter(({ dayIndexes }) => dayIndexes.includes(index)).length
+        hiddenItemsByDay: days.map((_day, index) =>
+            hiddenItems.filter(({ dayIndexes }) => dayIndexes.includes(index)).map(({ item }) => item)
         )
     };
 }

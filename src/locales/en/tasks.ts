@@ -8,7 +8,7 @@ export const tasks = {
     new: 'New task',
     edit: 'Edit task',
     delete: 'Delete task',
-    fields: { title: 'Title', day: 'Day', note: 'Note' },
+    fields: { title: 'Title', day: 'Day', suggestedDays: 'Move to', note: 'Note' },
     moveAllToToday: 'Move all to today',
     moveTo: 'Move to {{day}}',
     moveUp: 'Move up',

@@ -45,19 +45,23 @@ describe('assignLanes', () => {
         [4, 2],
         [30, 28]
     ])('with %i items in three lanes hides %i', (itemCount, hiddenCount) => {
-        const { hiddenCounts } = assignLanes(days, Array<CalendarItem>(itemCount).fill(buildDayItem('2027-01-11')), 3);
+        const { hiddenItemsByDay } = assignLanes(
+            days,
+            Array<CalendarItem>(itemCount).fill(buildDayItem('2027-01-11')),
+            3
+        );
 
-        expect(hiddenCounts).toEqual([hiddenCount, 0, 0]);
+        expect(hiddenItemsByDay.map((items) => items.length)).toEqual([hiddenCount, 0, 0]);
     });
 
     it('counts a hidden bar on each of its days', () => {
-        const { hiddenCounts } = assignLanes(
+        const { hiddenItemsByDay } = assignLanes(
             days,
             [buildDayItem('2027-01-11', '2027-01-12'), buildDayItem('2027-01-12')],
             1
         );
 
-        expect(hiddenCounts).toEqual([1, 2, 0]);
+        expect(hiddenItemsByDay.map((items) => items.length)).toEqual([1, 2, 0]);
     });
 });
 

@@ -18,7 +18,7 @@ interface WeekLanesProps {
 /** The items of one week, in a layer above its cells, so that a bar can span several days. */
 export const WeekLanes = memo(function WeekLanes({ days, items, metrics }: WeekLanesProps) {
     const { cellWidth, headerHeight, laneHeight, laneCount } = metrics;
-    const { laneItems, hiddenCounts } = assignLanes(days, items, laneCount);
+    const { laneItems, hiddenItemsByDay } = assignLanes(days, items, laneCount);
 
     function getLaneFrame(laneIndex: number, dayIndex: number, dayCount: number) {
         return {
@@ -39,12 +39,12 @@ export const WeekLanes = memo(function WeekLanes({ days, items, metrics }: WeekL
                     frame={getLaneFrame(laneIndex, Math.min(...dayIndexes), dayIndexes.length)}
                 />
             ))}
-            {hiddenCounts.map(
-                (count, dayIndex) =>
-                    count > 0 && (
+            {hiddenItemsByDay.map(
+                (hiddenItems, dayIndex) =>
+                    hiddenItems.length > 0 && (
                         <LaneOverflowLabel
                             key={dayIndex}
-                            count={count}
+                            items={hiddenItems}
                             frame={getLaneFrame(laneCount - 1, dayIndex, 1)}
                         />
                     )

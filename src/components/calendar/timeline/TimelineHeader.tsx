@@ -38,10 +38,9 @@ export function TimelineHeader({ days, items, columnWidth, onOpenDay }: Timeline
     const showWeekNumbers = useSetting('showWeekNumbers');
     const [firstDay = today] = days;
     const week = getWeekRange(firstDay, useSetting('weekStart'));
-    const { laneItems, hiddenCounts } = assignLanes(days, items, LANE_COUNT);
-    const usedLaneCount = hiddenCounts.some(Boolean)
-        ? LANE_COUNT
-        : Math.max(0, ...laneItems.map(({ laneIndex }) => laneIndex + 1));
+    const { laneItems, hiddenItemsByDay } = assignLanes(days, items, LANE_COUNT);
+    const usedLaneCount =
+        laneItems.length < items.length ? LANE_COUNT : Math.max(0, ...laneItems.map(({ laneIndex }) => laneIndex + 1));
 
     function getLaneFrame(laneIndex: number, dayIndex: number, dayCount: number) {
         return {
@@ -88,16 +87,16 @@ export function TimelineHeader({ days, items, columnWidth, onOpenDay }: Timeline
                     </Touchable>
                 ))}
                 {days.map((day, dayIndex) => {
-                    const count = hiddenCounts[dayIndex] ?? 0;
+                    const hiddenItems = hiddenItemsByDay[dayIndex] ?? [];
                     return (
-                        count > 0 && (
+                        hiddenItems.length > 0 && (
                             <Touchable
                                 key={day}
                                 onPress={() => onOpenDay(day)}
                                 style={getLaneFrame(LANE_COUNT - 1, dayIndex, 1)}
                             >
                                 <LaneOverflowLabel
-                                    count={count}
+                                    items={hiddenItems}
                                     frame={filledFrame}
                                 />
                             </Touchable>
