@@ -39,12 +39,14 @@ export async function loadJobQueue({ clock, keyValueStore, lifecycle, network }:
     const openListings = new Set<Promise<void>>();
     let isStarted = false;
 
-    const storeJobs = throttle(() => {
+    function storeJobs() {
         const entries = [...workers].map(
             ([type, worker]) => [type, worker.listJobs().slice(0, MAX_STORED_JOBS_PER_TYPE)] as const
         );
         store.setState(Object.fromEntries(entries));
-    }, SECOND_MS);
+    }
+
+    const scheduleStorage = throttle(storeJobs, SECOND_MS);
 
     function getWorker(type: string): JobWorker {
         const worker = workers.get(type);
@@ -76,7 +78,7 @@ export async function loadJobQueue({ clock, keyValueStore, lifecycle, network }:
         retryJobs,
         registerHandler(type, handler) {
             const storedJobs = store.getState()[type] ?? [];
-            const options = { handler, clock, storedJobs, isStarted: () => isStarted, onChange: storeJobs };
+            const options = { handler, clock, storedJobs, isStarted: () => isStarted, onChange: scheduleStorage };
             workers.set(type, createJobWorker(options));
         },
         enqueueJobs: (type, ids) => getWorker(type).enqueueJobs(ids),
@@ -100,7 +102,8 @@ export async function loadJobQueue({ clock, keyValueStore, lifecycle, network }:
                 unsubscribeFromNetwork();
                 unsubscribeFromLifecycle();
                 setStarted(false);
-                storeJobs.flush();
+                scheduleStorage.cancel();
+                storeJobs();
             };
         }
     };
