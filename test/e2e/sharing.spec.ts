@@ -13,7 +13,10 @@ test('a shared timetable leaves the peer when the owner deletes the account', as
     await openApp(peerPage, '/connections');
     await getButton(peerPage, 'Sign in').click();
     await api.signIn(peerPage, 'd@example.com', 'Test account D');
-    const inviteCode = await peerPage.getByText(/^[A-Z0-9]{8}$/).innerText();
+    const inviteCode = await peerPage
+        .getByText(/^[A-Z0-9]{8}$/)
+        .filter({ visible: true })
+        .innerText();
 
     await openApp(page, '/connections', ['sample']);
     await getButton(page, 'Sign in').click();
