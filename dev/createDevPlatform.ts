@@ -32,8 +32,8 @@ export async function createDevPlatform(): Promise<PlatformServices> {
     const scenarios = await loadScenarios();
     const devPlatform = {
         ...platform,
-        ...createSyncStandIns(platform, scenarios),
-        ...createLogStandIns(platform, scenarios),
+        ...createSyncStandIns(platform),
+        ...createLogStandIns(scenarios),
         ...createReminderStandIns(platform, scenarios),
         ...createPremiumStandIns(platform, scenarios),
         openSqlConnection: () => openSeededConnection(platform, scenarios)

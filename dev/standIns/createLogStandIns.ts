@@ -15,6 +15,6 @@ function createFakeHealth(isGranted: boolean): Health {
     };
 }
 
-export function createLogStandIns(_platform: PlatformServices, scenarios: Scenario[]): Partial<PlatformServices> {
+export function createLogStandIns(scenarios: Scenario[]): Partial<PlatformServices> {
     return { health: createFakeHealth(!scenarios.includes('permission-denied')) };
 }

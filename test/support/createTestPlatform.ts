@@ -8,12 +8,12 @@ import type { KeyValueStore } from '@/platform/storage/KeyValueStore';
 import type { Day, Time } from '@/schemas/fields';
 
 import { openNodeSqlConnection } from '../../dev/node/openNodeSqlConnection';
+import { createRecordingNotifier } from '../../dev/standIns/createRecordingNotifier';
 
 import { createFakeCalendarSource } from './createFakeCalendarSource';
 import { createTestDocumentExchange } from './createTestDocumentExchange';
 import { createTestLogPlatform } from './createTestLogPlatform';
 import { createTestPremiumPlatform } from './createTestPremiumPlatform';
-import { createTestReminderPlatform } from './createTestReminderPlatform';
 import { createTestSyncPlatform } from './createTestSyncPlatform';
 
 export interface TestClockOptions {
@@ -67,6 +67,7 @@ export function createTestPlatform(clockOptions: TestClockOptions = {}) {
         config,
         clock: createTestClock(clockOptions),
         commandSource: null,
+        desktopBridge: null,
         deviceCalendarSource: createFakeCalendarSource(),
         google: {
             endpoints: {
@@ -81,11 +82,12 @@ export function createTestPlatform(clockOptions: TestClockOptions = {}) {
         keyValueStore: createMemoryKeyValueStore(),
         lifecycle: createTestLifecycle(),
         localePreferences,
+        notifier: createRecordingNotifier(),
         openSqlConnection: async () => sqlConnection,
         openSystemSettings: jest.fn(),
+        systemReminderStore: null as PlatformServices['systemReminderStore'],
         ...createTestSyncPlatform(),
         ...createTestLogPlatform(),
-        ...createTestReminderPlatform(),
         ...createTestPremiumPlatform()
     } satisfies PlatformServices;
     return { ...platform, sqlConnection };
