@@ -62,6 +62,18 @@ describe('reminders', () => {
         await expectInGroup('Due today', 'Today · 18:30 · Every day');
     });
 
+    it('describes a monthly rule by its first due date in a shorter month', async () => {
+        await renderWithReminder('/reminders', {
+            repeatRule: 'FREQ=MONTHLY',
+            anchorDate: '2026-12-31',
+            dueDate: '2027-02-28'
+        });
+
+        await pressButton(/^Renew passport/);
+
+        expect(await screen.findByRole('button', { name: /^Repeat/ })).toHaveTextContent(/day 31/);
+    });
+
     it('reopens a completed reminder on Undo', async () => {
         await renderWithReminder('/reminders');
         await pressControl('checkbox', 'Renew passport');

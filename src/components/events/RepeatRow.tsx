@@ -33,24 +33,25 @@ function listPresetRules(anchor: RuleAnchor): string[] {
 interface RepeatRowProps {
     rule: string | null;
     anchor: RuleAnchor;
+    /** The anchor of `rule`, when it is not the `anchor` that a newly chosen rule gets. */
+    ruleAnchor?: RuleAnchor;
     onChange: (rule: string | null) => void;
 }
 
-export function RepeatRow({ rule, anchor, onChange }: RepeatRowProps) {
+export function RepeatRow({ rule, anchor, ruleAnchor = anchor, onChange }: RepeatRowProps) {
     const { t } = useTranslation();
     const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
     const closeSheet = () => setOpenSheet(null);
     const title = t('events.repeat.title');
+    const description = describeRule(rule, ruleAnchor);
 
     function listOptions() {
         const ruleOptions = uniq([null, ...listPresetRules(anchor), rule]).map((value) => ({
             value,
-            label: describeRule(value, anchor)
+            label: value === rule ? description : describeRule(value, anchor)
         }));
         // An imported rule can spell a preset differently.
-        const distinctOptions = ruleOptions.filter(
-            ({ value, label }) => value === rule || label !== describeRule(rule, anchor)
-        );
+        const distinctOptions = ruleOptions.filter(({ value, label }) => value === rule || label !== description);
         return [...distinctOptions, { value: CUSTOM_OPTION, label: t('events.repeat.customOption') }];
     }
 
@@ -59,7 +60,7 @@ export function RepeatRow({ rule, anchor, onChange }: RepeatRowProps) {
             <ListRow
                 icon="repeat"
                 title={title}
-                value={describeRule(rule, anchor)}
+                value={description}
                 onPress={() => setOpenSheet('presets')}
             />
             {openSheet === 'presets' && (

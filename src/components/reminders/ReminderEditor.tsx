@@ -66,6 +66,9 @@ export function ReminderEditor({ initialDraft, reminder }: ReminderEditorProps) 
             />
             <ReminderTimingRows
                 draft={draft}
+                anchorDate={
+                    formState.dirtyFields.dueDate || formState.dirtyFields.repeatRule ? null : reminder?.anchorDate
+                }
                 dueDateError={formState.errors.dueDate?.message}
                 onChange={updateDraft}
             />

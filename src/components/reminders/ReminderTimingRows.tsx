@@ -11,15 +11,18 @@ import { suggestStartTime } from '@/domain/events/eventFields';
 import { changeDueDate, changeStartDate } from '@/domain/reminders/reminderDrafts';
 import { buildRuleAnchor } from '@/domain/reminders/reminderRecurrence';
 import { useAppServices } from '@/hooks/useAppServices';
+import type { Day } from '@/schemas/fields';
 import type { ReminderDraft } from '@/schemas/reminders/reminder';
 
 interface ReminderTimingRowsProps {
     draft: ReminderDraft;
+    /** The day to which the repeat rule is relative, when that is not the due date. */
+    anchorDate?: Day | null;
     dueDateError: string | undefined;
     onChange: (fields: Partial<ReminderDraft>) => void;
 }
 
-export function ReminderTimingRows({ draft, dueDateError, onChange }: ReminderTimingRowsProps) {
+export function ReminderTimingRows({ draft, anchorDate, dueDateError, onChange }: ReminderTimingRowsProps) {
     const { startDate, dueDate, time, repeatRule } = draft;
     const { t } = useTranslation();
     const { clockStore } = useAppServices();
@@ -87,6 +90,7 @@ export function ReminderTimingRows({ draft, dueDateError, onChange }: ReminderTi
                 <RepeatRow
                     rule={repeatRule}
                     anchor={buildRuleAnchor(dueDate)}
+                    ruleAnchor={buildRuleAnchor(anchorDate ?? dueDate)}
                     onChange={(rule) => onChange({ repeatRule: rule })}
                 />
             </RowCard>
