@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { YearStepper } from '@/components/ui/YearStepper';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { formatMonth, formatMonthName } from '@/domain/dates/dateLabels';
 import { getMonth, getYear, listMonthsOfYear, type Month } from '@/domain/dates/months';
@@ -29,31 +29,15 @@ export function MonthPickerSheet({ month: selectedMonth, onSelect, onClose }: Mo
         onSelect(month);
     }
 
-    const header = (
-        <View style={styles.header}>
-            <IconButton
-                icon="chevron-left"
-                label={t('calendar.previousYear')}
-                onPress={() => setYear(year - 1)}
-            />
-            <Text
-                role="heading"
-                aria-live="polite"
-                variant="title"
-            >
-                {year}
-            </Text>
-            <IconButton
-                icon="chevron-right"
-                label={t('calendar.nextYear')}
-                onPress={() => setYear(year + 1)}
-            />
-        </View>
-    );
     return (
         <Sheet
             title={t('calendar.chooseMonth')}
-            header={header}
+            header={
+                <YearStepper
+                    year={year}
+                    onChange={setYear}
+                />
+            }
             onClose={onClose}
         >
             <View style={styles.months}>
@@ -82,7 +66,6 @@ export function MonthPickerSheet({ month: selectedMonth, onSelect, onClose }: Mo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     months: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
     month: {
         flexGrow: 1,

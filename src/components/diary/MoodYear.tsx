@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
+import { YearStepper } from '@/components/ui/YearStepper';
 import { sizes } from '@/constants/layout';
 import { listMoods } from '@/database/diary/diaryEntryRepository';
 import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
@@ -35,26 +35,12 @@ export function MoodYear() {
 
     return (
         <ScrollContent maxWidth={sizes.maxFormWidth}>
-            <View style={styles.line}>
-                <IconButton
-                    icon="chevron-left"
-                    label={t('calendar.previousYear')}
-                    onPress={() => setYear(year - 1)}
-                />
-                <Text
-                    role="heading"
-                    variant="title"
-                >
-                    {year}
-                </Text>
-                <IconButton
-                    icon="chevron-right"
-                    label={t('calendar.nextYear')}
-                    isDisabled={year >= currentYear}
-                    onPress={() => setYear(year + 1)}
-                />
-            </View>
-            <Card style={styles.line}>
+            <YearStepper
+                year={year}
+                maxYear={currentYear}
+                onChange={setYear}
+            />
+            <Card style={styles.moods}>
                 {moods.map((mood) => (
                     <View
                         key={mood}
@@ -93,6 +79,6 @@ export function MoodYear() {
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    moods: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     mood: { flex: 1, alignItems: 'center', gap: 2 }
 });
