@@ -65,12 +65,23 @@ test('a drag on the handle reorders tasks', async ({ page }) => {
     await openApp(page, '/tasks');
     await addTasks(page, ['First', 'Second', 'Third']);
 
-    await dragFinger(page, page.getByTestId('reorder-First'), { x: 0, y: 120 });
+    await dragFinger(page, getButton(page, 'Reorder First'), { x: 0, y: 120 });
 
     // The Day page reads the stored order.
     await page.getByRole('tab', { name: 'Calendar' }).click();
     await getButton(page, /^Thursday 14 January/).click();
     await expect(getButton(page, /^(First|Second|Third)$/)).toHaveText(['Second', 'Third', 'First']);
+});
+
+test('an arrow key on the handle reorders tasks', async ({ page }) => {
+    await openApp(page, '/tasks');
+    await addTasks(page, ['First', 'Second', 'Third']);
+
+    await getButton(page, 'Reorder First').press('ArrowDown');
+
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await getButton(page, /^Thursday 14 January/).click();
+    await expect(getButton(page, /^(First|Second|Third)$/)).toHaveText(['Second', 'First', 'Third']);
 });
 
 test('a swipe moves a task to tomorrow', async ({ page }) => {

@@ -69,7 +69,7 @@ describe('the task list', () => {
     it('reorders a task by its accessibility action', async () => {
         await renderTasks([buildTask({ title: 'First', order: 0 }), buildTask({ title: 'Second', order: 1 })]);
 
-        await runAccessibilityAction('Second', 'Move up');
+        await runAccessibilityAction('Reorder Second', 'moveUp');
 
         await expectGroup('Today', ['Second', 'First']);
     });

@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import type { RowAction } from '@/components/ui/ChecklistRow';
-import { Icon } from '@/components/ui/Icon';
-import { sizes, spacing } from '@/constants/layout';
+import { ReorderHandle } from '@/components/ui/ReorderHandle';
+import { spacing } from '@/constants/layout';
 import { useTaskActions } from '@/hooks/tasks/useTaskActions';
 import { useHaptics } from '@/hooks/ui/useHaptics';
 import type { Task } from '@/schemas/tasks/task';
@@ -13,7 +11,6 @@ import { SwipeableTaskRow } from './SwipeableTaskRow';
 
 /** The tasks of one day, which a drag on the handle reorders. */
 export function SortableTaskList({ tasks }: { tasks: Task[] }) {
-    const { t } = useTranslation();
     const haptics = useHaptics();
     const { moveTaskTo } = useTaskActions();
 
@@ -23,13 +20,6 @@ export function SortableTaskList({ tasks }: { tasks: Task[] }) {
         if (task && target) {
             void moveTaskTo(task, target);
         }
-    }
-
-    function listMoveActions(index: number): RowAction[] {
-        return [
-            { label: t('tasks.moveUp'), onActivate: () => moveTask(index, index - 1) },
-            { label: t('tasks.moveDown'), onActivate: () => moveTask(index, index + 1) }
-        ];
     }
 
     return (
@@ -46,30 +36,17 @@ export function SortableTaskList({ tasks }: { tasks: Task[] }) {
             onDragStart={() => haptics.playImpact()}
             onDragEnd={({ fromIndex, toIndex }) => moveTask(fromIndex, toIndex)}
             renderItem={({ item, index }) => (
-                <SwipeableTaskRow
-                    task={item}
-                    actions={listMoveActions(index)}
-                >
-                    <Sortable.Handle>
-                        <View
-                            testID={`reorder-${item.title}`}
-                            style={styles.handle}
-                        >
-                            <Icon name="drag-horizontal-variant" />
-                        </View>
-                    </Sortable.Handle>
+                <SwipeableTaskRow task={item}>
+                    <View style={styles.handle}>
+                        <ReorderHandle
+                            itemName={item.title}
+                            onMove={(offset) => moveTask(index, index + offset)}
+                        />
+                    </View>
                 </SwipeableTaskRow>
             )}
         />
     );
 }
 
-const styles = StyleSheet.create({
-    handle: {
-        width: sizes.touchTarget,
-        height: sizes.touchTarget,
-        alignItems: 'center',
-        justifyContent: 'center',
-        marginRight: -spacing.gap
-    }
-});
+const styles = StyleSheet.create({ handle: { marginRight: -spacing.gap } });

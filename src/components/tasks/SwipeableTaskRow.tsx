@@ -22,7 +22,7 @@ const ACTIVATION_DISTANCE = 12;
 const POSTPONE_DISTANCE = 88;
 
 /** A task that a swipe to the left postpones. */
-export function SwipeableTaskRow({ task, actions = [], children }: TaskRowProps) {
+export function SwipeableTaskRow({ task, children }: Omit<TaskRowProps, 'actions'>) {
     const { t } = useTranslation();
     const styles = useStyles();
     const today = useToday();
@@ -81,7 +81,7 @@ export function SwipeableTaskRow({ task, actions = [], children }: TaskRowProps)
                 <Animated.View style={rowStyle}>
                     <TaskRow
                         task={task}
-                        actions={[{ label: postponeLabel, onActivate: handlePostpone }, ...actions]}
+                        actions={[{ label: postponeLabel, onActivate: handlePostpone }]}
                     >
                         {isWide && (
                             <IconButton

@@ -31,9 +31,6 @@ export const log = {
         customise: 'Customise cards',
         choose: 'Choose cards',
         hint: 'Choose what the Log shows, and drag to reorder.',
-        reorder: 'Reorder {{name}}',
-        moveUp: 'Move up',
-        moveDown: 'Move down',
         allHidden: { title: 'Every card is hidden', message: 'Your entries are safe. Choose the cards to show here.' },
         workoutWeek: '{{count}} in the last 7 days',
         statistics: '7, 30 and 365 days'

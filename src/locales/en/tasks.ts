@@ -11,8 +11,6 @@ export const tasks = {
     fields: { title: 'Title', day: 'Day', suggestedDays: 'Move to', note: 'Note' },
     moveAllToToday: 'Move all to today',
     moveTo: 'Move to {{day}}',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
     completed: 'Task completed',
     deleted: 'Task deleted',
     movedToToday: 'Moved to today',

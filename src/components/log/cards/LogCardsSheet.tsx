@@ -4,12 +4,12 @@ import Sortable from 'react-native-sortables';
 
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { ReorderHandle } from '@/components/ui/ReorderHandle';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { sizes } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { updateLogCards } from '@/database/log/logTabConfigRepository';
 import { type LogCardSetting, type LogCardType, moveLogCard } from '@/domain/log/logCards';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
@@ -81,21 +81,12 @@ function CardSettingRow({ card, onVisibleChange, onMove }: CardSettingRowProps) 
     const name = t(`log.types.${card.type}`);
     return (
         <View style={styles.row}>
-            <Sortable.Handle>
-                <Row
-                    accessible
-                    role="button"
-                    aria-label={t('log.cards.reorder', { name })}
-                    accessibilityActions={[
-                        { name: 'moveUp', label: t('log.cards.moveUp') },
-                        { name: 'moveDown', label: t('log.cards.moveDown') }
-                    ]}
-                    onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
-                    style={styles.handle}
-                >
-                    <Icon name="drag-horizontal-variant" />
-                </Row>
-            </Sortable.Handle>
+            <Row style={styles.handle}>
+                <ReorderHandle
+                    itemName={name}
+                    onMove={onMove}
+                />
+            </Row>
             <View style={styles.setting}>
                 <SwitchRow
                     title={name}
@@ -109,6 +100,6 @@ function CardSettingRow({ card, onVisibleChange, onMove }: CardSettingRowProps) 
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
-    handle: { width: sizes.touchTarget, paddingRight: 0 },
+    handle: { paddingLeft: spacing.tight, paddingRight: 0 },
     setting: { flex: 1 }
 });
