@@ -1,6 +1,6 @@
 export const APP_SCHEME = 'app';
 /** Storage belongs to this origin, so changing it would hide every user's data. */
-export const APP_ORIGIN = `${APP_SCHEME}://fernday`;
+const APP_ORIGIN = `${APP_SCHEME}://fernday`;
 /** The scheme by which other programs open the app. */
 export const LINK_SCHEME = 'fernday';
 

@@ -7,9 +7,9 @@ import { RowCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DateField } from '@/components/ui/DateField';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatRelativeDay } from '@/domain/dates/dateLabels';
 import { addDays } from '@/domain/dates/days';
@@ -51,9 +51,7 @@ export function TaskEditor({ title, initialDraft, onSave, onDelete }: TaskEditor
             title={title}
             actions={
                 onDelete && (
-                    <IconButton
-                        icon="trash-2"
-                        tone="danger"
+                    <DeleteButton
                         label={t('tasks.delete')}
                         onPress={handleDelete}
                     />

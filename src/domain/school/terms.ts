@@ -25,7 +25,7 @@ export function getTermRange({ termStart, termEnd }: Timetable): DayRange {
     return { firstDay: termStart, lastDay: termEnd };
 }
 
-export function findBreak({ breaks }: Timetable, day: Day): TermBreak | undefined {
+function findBreak({ breaks }: Timetable, day: Day): TermBreak | undefined {
     return breaks.find((termBreak) => isDayInRange(day, termBreak));
 }
 

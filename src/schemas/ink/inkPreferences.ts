@@ -9,7 +9,6 @@ export const inkTools = ['pen', 'highlighter', 'eraser'] as const;
 export type InkTool = (typeof inkTools)[number];
 
 export const brushSizes = ['fine', 'medium', 'broad'] as const;
-export type BrushSize = (typeof brushSizes)[number];
 
 export const inkPreferencesSchema = z.object({
     penColor: colorSchema.nullable(),

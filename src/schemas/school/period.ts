@@ -11,7 +11,6 @@ export const weekLetters = ['A', 'B'] as const;
 export type WeekLetter = (typeof weekLetters)[number];
 
 export const weekPatterns = ['every', ...weekLetters] as const;
-export type WeekPattern = (typeof weekPatterns)[number];
 
 const MAX_CREDITS = 100;
 const creditsError = { error: () => i18n.t('school.validation.credits', { maximum: MAX_CREDITS }) };
