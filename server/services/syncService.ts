@@ -39,7 +39,11 @@ function buildServerRecord({ dataJson, byteCount, ...fields }: StoredRecord): Se
 }
 
 /** A client holds an unknown checkpoint after the database is restored from an earlier backup. */
-export async function assertKnownCheckpoint({ records }: RepositorySet, account: StoredAccount, checkpoint?: string | null): Promise<void> {
+export async function assertKnownCheckpoint(
+    { records }: RepositorySet,
+    account: StoredAccount,
+    checkpoint?: string | null
+): Promise<void> {
     if (checkpoint && checkpoint !== account.checkpoint && !(await records.hasCheckpoint(account.userId, checkpoint))) {
         throw new RequestError('unknown_checkpoint', `checkpoint ${checkpoint} is not in this account's history`);
     }

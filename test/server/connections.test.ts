@@ -41,7 +41,9 @@ describe.each(backends)('connections on %s', (backend) => {
     ] as const)("answers the %s who accepts the pending peer's invitation with %i", async (role, expectedStatus) => {
         const users = await createUsers();
 
-        const reply = await users[role].sendRequest('POST', '/connections/accept', { connectionId: users.invitationId });
+        const reply = await users[role].sendRequest('POST', '/connections/accept', {
+            connectionId: users.invitationId
+        });
 
         expect(reply.statusCode).toBe(expectedStatus);
     });
@@ -52,14 +54,17 @@ describe.each(backends)('connections on %s', (backend) => {
         ['pendingPeer', 404, 1],
         ['removedPeer', 404, 1],
         ['stranger', 404, 1]
-    ] as const)("answers the %s who removes the recipient's connection with %i", async (role, status, remainingCount) => {
-        const users = await createUsers();
+    ] as const)(
+        "answers the %s who removes the recipient's connection with %i",
+        async (role, status, remainingCount) => {
+            const users = await createUsers();
 
-        const reply = await users[role].sendRequest('DELETE', `/connections/${users.connectionId}`);
+            const reply = await users[role].sendRequest('DELETE', `/connections/${users.connectionId}`);
 
-        expect(reply.statusCode).toBe(status);
-        expect(await listConnections(users.recipient)).toHaveLength(remainingCount);
-    });
+            expect(reply.statusCode).toBe(status);
+            expect(await listConnections(users.recipient)).toHaveLength(remainingCount);
+        }
+    );
 
     it('does not let a removed peer accept the old connection again', async () => {
         const { removedPeer, removedConnectionId: connectionId } = await createUsers();

@@ -86,7 +86,12 @@ describe('POST /google/token', () => {
     it('returns the refreshed access token', async () => {
         const { reply } = await requestToken(REFRESH_REQUEST);
 
-        expect(reply.json()).toEqual({ accessToken: 'access', expiresInSeconds: 3599, refreshToken: null, scope: null });
+        expect(reply.json()).toEqual({
+            accessToken: 'access',
+            expiresInSeconds: 3599,
+            refreshToken: null,
+            scope: null
+        });
     });
 
     it.each([
@@ -102,6 +107,9 @@ describe('POST /google/token', () => {
     it('names the missing setting on a server without a Google client', async () => {
         const reply = await (await buildApi()).sendRequest('POST', '/google/token', REFRESH_REQUEST);
 
-        expect(reply.json()).toEqual({ code: 'google_unavailable', message: 'GOOGLE_CLIENT_ID is not set on this server' });
+        expect(reply.json()).toEqual({
+            code: 'google_unavailable',
+            message: 'GOOGLE_CLIENT_ID is not set on this server'
+        });
     });
 });

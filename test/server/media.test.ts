@@ -89,7 +89,9 @@ describe('media on disk', () => {
         await runCleanup(WEEK_MS);
 
         expect(await getFileStatus()).toBe(404);
-        expect(await api.context.repositories.accounts.findByEmail('owner@example.com')).toMatchObject({ storedBytes: 0 });
+        expect(await api.context.repositories.accounts.findByEmail('owner@example.com')).toMatchObject({
+            storedBytes: 0
+        });
     });
 
     it('keeps an unreferenced file for less than a week', async () => {

@@ -138,7 +138,9 @@ describe('a share written while its connection is being removed', () => {
             await transaction.executeStatement('LOCK TABLE shares IN SHARE MODE');
             const pendingWrite = putShare(owner, recipient).then((reply) => reply.statusCode);
             await waitForBlockedQuery(database);
-            const pendingRemoval = recipient.sendRequest('DELETE', `/connections/${connectionId}`).then((reply) => reply.statusCode);
+            const pendingRemoval = recipient
+                .sendRequest('DELETE', `/connections/${connectionId}`)
+                .then((reply) => reply.statusCode);
             await waitForBlockedQuery(database, 2);
             return [pendingWrite, pendingRemoval];
         });
