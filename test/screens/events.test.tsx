@@ -40,6 +40,15 @@ describe('a new event', () => {
         expect(await screen.findByText('The end cannot be before the start.')).toBeOnTheScreen();
     });
 
+    it('is refused when it repeats and lasts more than a year', async () => {
+        await pickValue('End date', { day: '2030-01-14' });
+        await pressButton(/^Repeat/);
+        await pressControl('radio', 'Every day');
+        await pressButton('Save');
+
+        expect(await screen.findByText(/^A repeating event can last up to a year/)).toBeOnTheScreen();
+    });
+
     it('keeps its length when the start moves', async () => {
         await pickValue('Start time', { time: '14:30' });
 

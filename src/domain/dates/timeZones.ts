@@ -19,6 +19,8 @@ export interface OffsetChange {
 
 /** Intl is slow on phones, so offsets are cached per interval. No zone changes its offset twice within one. */
 const OFFSET_INTERVAL_MS = 7 * DAY_MS;
+/** No offset changed before this time, and `Date.UTC` would read a year below 100 as 19xx. */
+const EARLIEST_OFFSET_EPOCH_MS = Date.UTC(1800, 0);
 
 const getZoneFormatter = memoize(
     (timeZone: string) =>
@@ -34,7 +36,8 @@ const getZoneFormatter = memoize(
         })
 );
 
-function readOffset(epochMs: number, timeZone: string): number {
+function readOffset(requestedEpochMs: number, timeZone: string): number {
+    const epochMs = Math.max(requestedEpochMs, EARLIEST_OFFSET_EPOCH_MS);
     // `format` gives the same fields on every engine; Hermes implements `formatToParts` separately per platform.
     const fields = getZoneFormatter(timeZone).format(epochMs).split(/\D+/).map(Number);
     const [month = 1, day = 1, year = 1970, hour = 0, minute = 0, second = 0] = fields;

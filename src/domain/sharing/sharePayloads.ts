@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 
-import { DAY_MS } from '@/constants/time';
+import { isTooLongToRepeat } from '@/domain/events/recurrence/occurrences';
 import { deriveId } from '@/domain/records/deriveId';
 import { eventSchema, type LocalEvent } from '@/schemas/events/event';
 import { type Period, periodSchema } from '@/schemas/school/period';
@@ -12,7 +12,6 @@ import type { Share } from '@protocol/sharing';
 /** Above what a full grid holds in both alternating weeks. */
 const MAX_SHARED_PERIODS = 400;
 const EARLIEST_SERIES_START = '1900-01-01';
-const MAX_OCCURRENCE_MS = 366 * DAY_MS;
 
 const timetablePayloadSchema = z.object({
     timetable: timetableSchema,
@@ -34,7 +33,7 @@ export function buildTimetablePayload(timetable: Timetable, periods: Period[]): 
 
 /** A series outside these limits can take seconds to expand, which would stall the recipient's calendar. */
 function isWithinExpansionLimits({ repeatRule, start, end }: LocalEvent): boolean {
-    return !repeatRule || (start >= EARLIEST_SERIES_START && Date.parse(end) - Date.parse(start) <= MAX_OCCURRENCE_MS);
+    return !repeatRule || (start >= EARLIEST_SERIES_START && !isTooLongToRepeat({ start, end }));
 }
 
 /** Returns the event under the share's id, or null if the payload is malformed. */

@@ -111,6 +111,7 @@ export const events = {
             unknownTimeZone: 'Its time zone is not recognised.',
             invalidRule: 'Its repeat rule could not be understood.',
             tooFrequent: 'It repeats more than 24 times a day.',
+            tooLongToRepeat: 'It repeats, and lasts more than a year each time.',
             textTooLong:
                 'Its title or location is over {{titleLimit, number}} characters, or its notes over {{bodyLimit, number}}.'
         },

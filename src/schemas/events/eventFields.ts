@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isTooLongToRepeat } from '@/domain/events/recurrence/occurrences';
 import { i18n } from '@/lib/i18n';
 import { daySchema, timeSchema } from '@/schemas/fields';
 
@@ -38,7 +39,11 @@ export const eventEditorSchema = z
         calendarId: z.string(),
         peerIds: z.array(z.string())
     })
-    .refine(isEndValid, { path: ['endDay'], error: () => i18n.t('validation.endBeforeStart') });
+    .refine(isEndValid, { path: ['endDay'], error: () => i18n.t('validation.endBeforeStart') })
+    .refine((fields) => !fields.repeatRule || !isTooLongToRepeat({ start: fields.startDay, end: fields.endDay }), {
+        path: ['endDay'],
+        error: () => i18n.t('validation.tooLongToRepeat')
+    });
 
 export type EventEditorValues = z.infer<typeof eventEditorSchema>;
 

@@ -159,6 +159,7 @@ describe('bad input', () => {
         [['DTSTART:20270114T100000Z', 'DTEND:20270113T100000Z'], 'endBeforeStart'],
         [['DTSTART;TZID=Nowhere:20270114T100000'], 'unknownTimeZone'],
         [['DTSTART:20270114T100000Z', 'RRULE:FREQ=SECONDLY'], 'tooFrequent'],
+        [['DTSTART:20270114T100000Z', 'DTEND:99990114T100000Z', 'RRULE:FREQ=DAILY'], 'tooLongToRepeat'],
         [['DTSTART:20270114T100000Z', 'STATUS:CANCELLED'], 'cancelled'],
         [['DTSTART:20270114T100000Z', 'a line without a colon'], 'malformed'],
         [['DTSTART:20270114T100000Z', `LOCATION:${'x'.repeat(501)}`], 'textTooLong']

@@ -30,6 +30,12 @@ describe('expandEvent', () => {
         expect(starts).toEqual(['2027-03-08T14:00', '2027-03-15T13:00']);
     });
 
+    it.each(['0001', '1604'])('expands a birthday whose unknown year is written as %s', (year) => {
+        const starts = listStarts(`${year}-03-10`, { allDay: true, end: `${year}-03-11`, repeatRule: 'FREQ=YEARLY' });
+
+        expect(starts).toEqual(['2027-03-10']);
+    });
+
     it('keeps an occurrence whose wall time is skipped', () => {
         const starts = listStarts('2027-03-13T07:30:00.000Z', {
             timeZone: 'America/New_York',

@@ -21,6 +21,7 @@ export type SkipReason =
     | 'unknownTimeZone'
     | 'invalidRule'
     | 'tooFrequent'
+    | 'tooLongToRepeat'
     | 'textTooLong';
 
 /** The file as a whole cannot be imported. */

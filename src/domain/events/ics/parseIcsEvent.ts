@@ -9,7 +9,7 @@ import { i18n } from '@/lib/i18n';
 import type { EventDetails, LocalEvent } from '@/schemas/events/event';
 
 import { findRuleProblem } from '../recurrence/expandRule';
-import { getDurationMs } from '../recurrence/occurrences';
+import { getDurationMs, isTooLongToRepeat } from '../recurrence/occurrences';
 import {
     convertBoundaryToWallTime,
     convertWallTimeToBoundary,
@@ -67,7 +67,7 @@ function readDetails(component: IcsComponent, startDate: IcsDate, resolveZone: Z
     return { title, allDay, start, end: allDay && end === start ? addDays(start, 1) : end, location, notes };
 }
 
-function readRule(component: IcsComponent): string | null {
+function readRule(component: IcsComponent, details: EventDetails): string | null {
     const lines = listProperties(component, 'rrule').map(([name, , type, value]) =>
         ICAL.stringify.property([name, {}, type, value], ICAL.design.icalendar, true)
     );
@@ -79,6 +79,9 @@ function readRule(component: IcsComponent): string | null {
     const problem = otherLines.length > 0 || findProperty(component, 'exrule') ? 'invalidRule' : findRuleProblem(rule);
     if (problem) {
         throw new IcsComponentError(problem);
+    }
+    if (isTooLongToRepeat(details)) {
+        throw new IcsComponentError('tooLongToRepeat');
     }
     return rule;
 }
@@ -149,7 +152,7 @@ export function parseIcsEvent(component: IcsComponent, resolveZone: ZoneResolver
             : null,
         fields: {
             ...series,
-            repeatRule: readRule(component),
+            repeatRule: readRule(component, details),
             extraStarts: uniq(extraDates.map(({ start }) => start)),
             exceptions: [...periods, ...deletions],
             alerts: readAlerts(component, details)

@@ -1,3 +1,4 @@
+import { MAX_OCCURRENCE_DAY_COUNT } from '@/constants/limits';
 import { DAY_MS } from '@/constants/time';
 import type { CalendarPosition } from '@/domain/calendar/CalendarItem';
 import { type DayRange, doRangesOverlap } from '@/domain/dates/days';
@@ -26,6 +27,10 @@ export function isSeries(event: Pick<LocalEvent, 'repeatRule' | 'extraStarts'>):
 
 export function getDurationMs({ start, end }: Pick<EventDetails, 'start' | 'end'>): number {
     return Date.parse(end) - Date.parse(start);
+}
+
+export function isTooLongToRepeat(timing: Pick<EventDetails, 'start' | 'end'>): boolean {
+    return getDurationMs(timing) > MAX_OCCURRENCE_DAY_COUNT * DAY_MS;
 }
 
 /** Returns the details of `event` moved to `start`, with the same duration. */
