@@ -33,7 +33,7 @@ async function addTasks(page: Page, titles: string[]): Promise<void> {
 }
 
 function getTaskTitles(page: Page, group: string): Locator {
-    return page.getByRole('group', { name: group }).getByRole('button');
+    return page.getByRole('group', { name: group }).getByRole('button').filter({ hasText: /\w/ });
 }
 
 test('an event, a task and a diary entry are there after a restart', async ({ page }) => {

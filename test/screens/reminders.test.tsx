@@ -66,6 +66,7 @@ describe('reminders', () => {
         await renderWithReminder('/reminders', {
             repeatRule: 'FREQ=MONTHLY',
             anchorDate: '2026-12-31',
+            startDate: '2027-01-14',
             dueDate: '2027-02-28'
         });
 

@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { ReorderHandle } from '@/components/ui/ReorderHandle';
+import { SortableRows } from '@/components/ui/SortableRows';
 import { spacing } from '@/constants/layout';
 import { useTaskActions } from '@/hooks/tasks/useTaskActions';
-import { useHaptics } from '@/hooks/ui/useHaptics';
 import type { Task } from '@/schemas/tasks/task';
 
 import { SwipeableTaskRow } from './SwipeableTaskRow';
 
 /** The tasks of one day, which a drag on the handle reorders. */
 export function SortableTaskList({ tasks }: { tasks: Task[] }) {
-    const haptics = useHaptics();
     const { moveTaskTo } = useTaskActions();
 
     function moveTask(fromIndex: number, toIndex: number) {
@@ -23,23 +21,15 @@ export function SortableTaskList({ tasks }: { tasks: Task[] }) {
     }
 
     return (
-        <Sortable.Grid
-            customHandle
-            data={tasks}
-            activeItemScale={1}
-            inactiveItemOpacity={1}
-            dragActivationDelay={0}
-            enableActiveItemSnap={false}
-            itemEntering={null}
-            itemExiting={null}
-            overDrag="none"
-            onDragStart={() => haptics.playImpact()}
-            onDragEnd={({ fromIndex, toIndex }) => moveTask(fromIndex, toIndex)}
-            renderItem={({ item, index }) => (
-                <SwipeableTaskRow task={item}>
+        <SortableRows
+            items={tasks}
+            getKey={(task) => task.id}
+            onMove={moveTask}
+            renderRow={(task, index) => (
+                <SwipeableTaskRow task={task}>
                     <View style={styles.handle}>
                         <ReorderHandle
-                            itemName={item.title}
+                            itemName={task.title}
                             onMove={(offset) => moveTask(index, index + offset)}
                         />
                     </View>

@@ -1,24 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ReorderHandle } from '@/components/ui/ReorderHandle';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SortableRows } from '@/components/ui/SortableRows';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { updateLogCards } from '@/database/log/logTabConfigRepository';
 import { type LogCardSetting, type LogCardType, moveLogCard } from '@/domain/log/logCards';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
-import { useHaptics } from '@/hooks/ui/useHaptics';
 
 /** Shows, hides and reorders the cards of the Log tab. Each change is saved at once. */
 export function LogCardsSheet({ cards, onClose }: { cards: LogCardSetting[]; onClose: () => void }) {
     const { t } = useTranslation();
-    const haptics = useHaptics();
     const runWrite = useDatabaseWrite();
 
     function saveCards(updateCards: (storedCards: LogCardSetting[]) => LogCardSetting[]) {
@@ -43,17 +41,11 @@ export function LogCardsSheet({ cards, onClose }: { cards: LogCardSetting[]; onC
         >
             <Text tone="textMuted">{t('log.cards.hint')}</Text>
             <RowCard>
-                <Sortable.Grid
-                    customHandle
-                    data={cards}
-                    keyExtractor={(card) => card.type}
-                    overDrag="none"
-                    dragActivationDelay={0}
-                    activeItemScale={1}
-                    enableActiveItemSnap={false}
-                    onDragStart={() => haptics.playImpact()}
-                    onDragEnd={({ fromIndex, toIndex }) => moveCard(fromIndex, toIndex)}
-                    renderItem={({ item: card, index }) => (
+                <SortableRows
+                    items={cards}
+                    getKey={(card) => card.type}
+                    onMove={moveCard}
+                    renderRow={(card, index) => (
                         <CardSettingRow
                             card={card}
                             onVisibleChange={(visible) => setCardVisible(card.type, visible)}
