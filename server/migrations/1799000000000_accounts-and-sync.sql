@@ -48,7 +48,9 @@ CREATE TABLE records (
     data_json text,
     PRIMARY KEY (user_id, id, type)
 );
-CREATE UNIQUE INDEX records_version ON records (user_id, version);
+-- Every row meets the predicate. It withholds the index from lookups by id, for which the planner would otherwise
+-- choose it, and scan the account once per id, whenever the statistics predate that account.
+CREATE UNIQUE INDEX records_version ON records (user_id, version) WHERE version > 0;
 
 CREATE TABLE media_files (
     user_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
