@@ -1,5 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import type { ThemeColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -25,7 +26,7 @@ function isFeatherIcon(name: IconName): name is FeatherIconName {
 }
 
 /** Icons are decorative: the control or text beside one carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'textMuted', color }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'textMuted', color }: IconProps) {
     const { colors } = useTheme();
     const props = { size, color: color ?? colors[tone], 'aria-hidden': true };
     return isFeatherIcon(name) ? (
@@ -39,4 +40,4 @@ export function Icon({ name, size = 20, tone = 'textMuted', color }: IconProps) 
             {...props}
         />
     );
-}
+});

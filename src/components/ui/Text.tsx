@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ThemeColorName } from '@/constants/theme';
@@ -8,7 +9,7 @@ import {
     type TextVariant,
     textVariants
 } from '@/constants/typography';
-import { useTheme } from '@/hooks/ui/useTheme';
+import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 export interface TextProps extends NativeTextProps {
     variant?: TextVariant;
@@ -21,15 +22,22 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', weight, tone = 'text', color, isCompact, style, ...props }: TextProps) {
-    const { colors } = useTheme();
+    const toneStyles = useToneStyles();
     return (
         <NativeText
             maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE_LIMIT : undefined}
-            style={[variantStyles[variant], weight && weightStyles[weight], { color: color ?? colors[tone] }, style]}
+            style={[
+                variantStyles[variant],
+                weight && weightStyles[weight],
+                color ? { color } : toneStyles[tone],
+                style
+            ]}
             {...props}
         />
     );
 }
+
+const useToneStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
 const variantStyles = StyleSheet.create(textVariants);
 
