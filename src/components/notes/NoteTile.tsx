@@ -103,7 +103,7 @@ export function NoteTile({ note, layout, terms = NO_TERMS, isSelected, onOpen, o
                 ))}
                 <Text
                     variant="caption"
-                    tone="textMuted"
+                    tone={tint ? 'text' : 'textMuted'}
                     style={styles.date}
                 >
                     {findRelativeDayName(editedDay, today) ?? formatDate(editedDay, today)}
