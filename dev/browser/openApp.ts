@@ -23,3 +23,8 @@ export async function openApp(page: Page, path: string, scenarios: Scenario[] = 
 export function getButton(page: Page, name: string | RegExp): Locator {
     return page.getByRole('button', { name, exact: true });
 }
+
+/** Selects a section of the two-pane Settings. With one pane, `title` is a heading and the click does nothing. */
+export function selectSettingsSection(page: Page, title: string): Promise<void> {
+    return page.getByText(title, { exact: true }).click();
+}

@@ -2,7 +2,7 @@ import { createSession } from '../../server/services/accountService';
 import { invitePeer } from '../../server/services/connectionService';
 import { testAccounts } from '../api/testAccounts';
 import { downloadExport, pickRestoreFile } from '../browser/backupActions';
-import { getButton, openApp } from '../browser/openApp';
+import { getButton, openApp, selectSettingsSection } from '../browser/openApp';
 import { testWithApi as test } from '../browser/testWithApi';
 
 import { captureScreen } from './captureScreen';
@@ -93,6 +93,7 @@ test('sharing', async ({ page, api }) => {
 
 test('export and restore', async ({ page }) => {
     await openApp(page, '/settings', ['sample']);
+    await selectSettingsSection(page, 'Account and data');
     await getButton(page, 'Export data').click();
     await captureScreen(page, 'export');
     const exportPath = await downloadExport(page);
@@ -102,6 +103,7 @@ test('export and restore', async ({ page }) => {
     await getButton(page, 'Delete event').click();
     await getButton(page, 'Undo').waitFor();
     await openApp(page, '/settings');
+    await selectSettingsSection(page, 'Account and data');
     await pickRestoreFile(page, exportPath);
     await page.getByRole('switch', { name: /^Bring back/ }).click();
     await captureScreen(page, 'restore-preview');

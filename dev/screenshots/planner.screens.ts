@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { getButton, openApp } from '../browser/openApp';
+import { getButton, openApp, selectSettingsSection } from '../browser/openApp';
 
 import { captureScreen } from './captureScreen';
 
@@ -9,8 +9,7 @@ test('new install', async ({ page }) => {
     await captureScreen(page, 'calendar-empty');
     await getButton(page, /^Thursday 14 January/).click();
     await captureScreen(page, 'day-empty');
-    await getButton(page, 'Back').click();
-    await page.getByRole('tab', { name: 'Tasks' }).click();
+    await openApp(page, '/tasks');
     await captureScreen(page, 'tasks-empty');
 });
 
@@ -56,6 +55,7 @@ test('tasks', async ({ page }) => {
 test('settings', async ({ page }) => {
     await openApp(page, '/settings');
     await captureScreen(page, 'settings');
+    await selectSettingsSection(page, 'Appearance');
     await getButton(page, 'Category colours').click();
     await captureScreen(page, 'settings-categories');
     await getButton(page, 'Work').click();

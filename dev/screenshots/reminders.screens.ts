@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { getButton, openApp } from '../browser/openApp';
+import { getButton, openApp, selectSettingsSection } from '../browser/openApp';
 
 import { captureScreen } from './captureScreen';
 
@@ -19,8 +19,7 @@ test('denied permissions', async ({ page }) => {
     await page.getByText('Allow access in Settings').waitFor();
     await captureScreen(page, 'reminders-denied');
     await openApp(page, '/settings', ['permission-denied']);
-    // On a wide screen this selects the section.
-    await page.getByText('Notifications', { exact: true }).click();
+    await selectSettingsSection(page, 'Notifications');
     await page.getByRole('switch', { name: 'Daily prompt to log' }).click();
     await captureScreen(page, 'settings-notifications');
 });
