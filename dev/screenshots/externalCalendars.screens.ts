@@ -13,6 +13,7 @@ test('Google calendars', async ({ page, api }) => {
 
     await openApp(page, '/day/2027-01-25');
     await getButton(page, /Public holiday/).click();
+    await getButton(page, 'Duplicate').waitFor();
     await captureScreen(page, 'google-event-read-only');
 
     await page.route('**/google/token', (route) =>
