@@ -35,6 +35,7 @@ const config: ExpoConfig = {
         permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM']
     },
     web: { output: 'single', favicon: './assets/mark.png' },
+    experiments: { reactCompiler: true },
     plugins: [
         'expo-font',
         'expo-localization',

@@ -45,6 +45,14 @@ function definePhoneProject(name, { watchPlugins, ...preset }) {
         ...commonOptions,
         displayName: name,
         moduleNameMapper: { ...preset.moduleNameMapper, ...commonOptions.moduleNameMapper },
+        transform: {
+            ...preset.transform,
+            // Screens are tested as they ship, compiled by the React Compiler.
+            '\\.[jt]sx?$': [
+                'babel-jest',
+                { caller: { name: 'metro', bundler: 'jest', platform: name, supportsReactCompiler: true } }
+            ]
+        },
         resolver: 'react-native-worklets/jest/resolver.js',
         testEnvironment: '<rootDir>/test/support/PhoneEnvironment.js',
         testMatch: ['<rootDir>/test/{screens,acceptance}/**/*.test.tsx'],

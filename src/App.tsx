@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppThemeProvider } from '@/components/app/AppThemeProvider';
+import { CategoriesProvider } from '@/components/app/CategoriesProvider';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { FailureScreen, getStartupFailure } from '@/components/app/FailureScreen';
 import { iconFonts } from '@/components/ui/Icon';
@@ -54,7 +55,9 @@ export function App({ platform }: { platform: PlatformServices }) {
                                 <QueryClientProvider client={startup.services.queryClient}>
                                     <ErrorBoundary onReset={() => startup.services.queryClient.clear()}>
                                         <AppThemeProvider>
-                                            <RootNavigator />
+                                            <CategoriesProvider>
+                                                <RootNavigator />
+                                            </CategoriesProvider>
                                         </AppThemeProvider>
                                     </ErrorBoundary>
                                 </QueryClientProvider>

@@ -9,21 +9,18 @@ import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/layout';
-import { useRecordEditor } from '@/hooks/records/useRecordEditor';
-import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
-import type { Day } from '@/schemas/fields';
+import type { OpenRecordEditor } from '@/hooks/records/useRecordEditor';
 
 import { MoodPicker } from './MoodPicker';
 
-export function DiaryCard({ day }: { day: Day }) {
+export function DiaryCard({ editor }: { editor: OpenRecordEditor<'diaryEntry'> }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const editor = useRecordEditor('diaryEntry', buildEmptyDiaryEntry(day));
 
     function openFullEditor() {
         // The save is queued before the full editor's first read.
         void editor.saveDraft();
-        navigation.navigate('DiaryEntry', { day });
+        navigation.navigate('DiaryEntry', { day: editor.draft.day });
     }
 
     if (!editor.isLoaded) {

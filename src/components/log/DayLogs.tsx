@@ -7,19 +7,17 @@ import { Sheet } from '@/components/ui/Sheet';
 import { formatEntryValue } from '@/domain/log/logTypeRules';
 import { useDisplayUnits } from '@/hooks/log/useDisplayUnits';
 import { useLogColor } from '@/hooks/log/useLogColor';
-import { useEntriesOfDay } from '@/hooks/log/useLogEntries';
 import type { Day } from '@/schemas/fields';
 import type { LogEntry } from '@/schemas/log/logEntry';
 
-import { QuickAddLog } from './QuickAddLog';
 import { LogEntrySheet } from './form/LogEntrySheet';
 import { logTypeViews } from './logTypeViews';
 import { PhotoStrip } from './photos/PhotoStrip';
+import { QuickAddLog } from './QuickAddLog';
 
 /** The log section of the Day page: a chip per entry, then the photos. */
-export function DayLogs({ day }: { day: Day }) {
+export function DayLogs({ day, entries }: { day: Day; entries: LogEntry[] }) {
     const { t } = useTranslation();
-    const entries = useEntriesOfDay(day) ?? [];
     const [editedEntry, setEditedEntry] = useState<LogEntry | null>(null);
     const [isAdding, setIsAdding] = useState(false);
 

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { spacing } from '@/constants/layout';
-import { useNotesOfDay } from '@/hooks/notes/useNoteQueries';
-import type { Day } from '@/schemas/fields';
+import type { NoteSummary } from '@/database/notes/noteRepository';
 
 import { NoteTile } from './NoteTile';
 
-export function DayNotes({ day }: { day: Day }) {
+export function DayNotes({ notes }: { notes: NoteSummary[] }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const notes = useNotesOfDay(day);
     if (notes.length === 0) {
         return null;
     }

@@ -2,19 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useAssignmentDueItems } from '@/hooks/school/useAssignmentDueItems';
+import type { DueItem } from '@/hooks/tasks/DueItem';
 import type { Day } from '@/schemas/fields';
 import type { Task } from '@/schemas/tasks/task';
 
 import { AddTaskRows } from './AddTaskRows';
 import { DueItemRow } from './DueItemRow';
-import { TaskRow } from './TaskRow';
 import { formatTaskProgress } from './formatTaskProgress';
+import { TaskRow } from './TaskRow';
 
 /** The task section of the Day page. Its rows do not swipe, because a swipe there changes the day. */
-export function DayTasks({ day, tasks }: { day: Day; tasks: Task[] }) {
+export function DayTasks({ day, tasks, dueItems }: { day: Day; tasks: Task[]; dueItems: DueItem[] }) {
     const { t } = useTranslation();
-    const dueItems = useAssignmentDueItems(day);
     const progress = formatTaskProgress({ tasks, dueItems });
     return (
         <>

@@ -38,7 +38,7 @@ export function ListRow({
     isSelected,
     children,
     onPress,
-    hasChevron = onPress !== undefined
+    hasChevron
 }: ListRowProps) {
     const { colors } = useTheme();
     const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
@@ -82,7 +82,7 @@ export function ListRow({
                 ) : null}
                 {children}
             </View>
-            {hasChevron && (
+            {(hasChevron ?? onPress !== undefined) && (
                 <Icon
                     name="chevron-right"
                     size={18}

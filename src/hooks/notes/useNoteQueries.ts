@@ -47,8 +47,8 @@ export function useTrashedNoteCount(): number | undefined {
     return useDatabaseQuery({ queryKey: ['trashedNoteCount'], tables, query: countTrashedNotes });
 }
 
-export function useNotesOfDay(day: Day): NoteSummary[] {
-    return useDatabaseQuery({ queryKey: ['notesOfDay', day], tables, query: (orm) => listNotesOfDay(orm, day) }) ?? [];
+export function useNotesOfDay(day: Day): NoteSummary[] | undefined {
+    return useDatabaseQuery({ queryKey: ['notesOfDay', day], tables, query: (orm) => listNotesOfDay(orm, day) });
 }
 
 export function useTags(folderId?: string): string[] | undefined {

@@ -34,3 +34,5 @@ export function useRecordEditor<Type extends RecordType>(type: Type, emptyRecord
 
     return { ...useStore(editor.store), updateDraft: editor.updateDraft, saveDraft: editor.saveDraft };
 }
+
+export type OpenRecordEditor<Type extends RecordType> = ReturnType<typeof useRecordEditor<Type>>;

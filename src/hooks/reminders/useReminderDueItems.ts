@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useClock';
 import { useReminderItemBuilder } from './useReminderItemBuilder';
 
 /** Returns the reminders that the Tasks tab lists under Today or Overdue. */
-export function useReminderDueItems(): DueItem[] {
+export function useReminderDueItems(): DueItem[] | undefined {
     const { t } = useTranslation();
     const today = useToday();
     const buildItem = useReminderItemBuilder();
@@ -18,5 +18,5 @@ export function useReminderDueItems(): DueItem[] {
         tables: allReminderTables,
         query: (orm) => listCurrentReminders(orm, today)
     });
-    return reminders?.map((reminder) => ({ ...buildItem(reminder), tag: t('reminders.tag') })) ?? [];
+    return reminders?.map((reminder) => ({ ...buildItem(reminder), tag: t('reminders.tag') }));
 }

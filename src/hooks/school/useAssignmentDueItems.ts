@@ -13,7 +13,7 @@ import type { Day } from '@/schemas/fields';
 import { useToggleAssignment } from './useToggleAssignment';
 
 /** Returns the assignments due on `day`; without it, the undone overdue ones and all from today on. */
-export function useAssignmentDueItems(day?: Day): DueItem[] {
+export function useAssignmentDueItems(day?: Day): DueItem[] | undefined {
     const navigation = useNavigation();
     const today = useToday();
     const toggleAssignment = useToggleAssignment();
@@ -26,10 +26,10 @@ export function useAssignmentDueItems(day?: Day): DueItem[] {
             day ? listAssignmentsInRange(orm, { firstDay: day, lastDay: day }) : listCurrentAssignments(orm, today)
     });
 
-    if (!assignments || (schoolCategory && hiddenCategoryNames.includes(schoolCategory.name))) {
+    if (schoolCategory && hiddenCategoryNames.includes(schoolCategory.name)) {
         return [];
     }
-    return assignments.map((assignment) => ({
+    return assignments?.map((assignment) => ({
         key: assignment.id,
         title: assignment.title,
         day: assignment.due,

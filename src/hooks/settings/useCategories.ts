@@ -1,23 +1,23 @@
-import { useMemo } from 'react';
+import { createContext, useContext } from 'react';
 
 import { UNCATEGORIZED_COLOR } from '@/constants/palette';
-import { listCategories } from '@/database/settings/categoryRepository';
-import { categoryTable } from '@/database/settings/categoryTable';
-import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import type { Category, CategoryKind } from '@/schemas/settings/category';
 
-/** Returns undefined until the categories have been read. */
+/** Every category, or undefined until they have been read. */
+export const CategoriesContext = createContext<Category[] | undefined>(undefined);
+
 export function useAllCategories(): Category[] | undefined {
-    return useDatabaseQuery({ queryKey: ['categories'], tables: [categoryTable], query: listCategories });
+    return useContext(CategoriesContext);
 }
 
 export function useCategories(kind: CategoryKind): Category[] {
     const categories = useAllCategories();
-    return useMemo(() => categories?.filter((category) => category.kind === kind) ?? [], [categories, kind]);
+    return categories?.filter((category) => category.kind === kind) ?? [];
 }
 
 export function useCategory(categoryId: string | null): Category | undefined {
-    return useAllCategories()?.find((category) => category.id === categoryId);
+    const categories = useAllCategories();
+    return categories?.find((category) => category.id === categoryId);
 }
 
 export function useCategoryColor(categoryId: string | null): string {

@@ -8,6 +8,7 @@ import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { useReminderDueItems } from '@/hooks/reminders/useReminderDueItems';
 import { useAssignmentDueItems } from '@/hooks/school/useAssignmentDueItems';
 import { useSetting } from '@/hooks/settings/useSetting';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 import type { Task } from '@/schemas/tasks/task';
@@ -53,11 +54,14 @@ export function useTaskGroups(categoryId: string | undefined) {
         pageSize: UPCOMING_PAGE_SIZE,
         query: (orm, limit) => listUpcomingTasks(orm, today, filter, limit)
     });
-    const allDueItems = [...useAssignmentDueItems(), ...useReminderDueItems()];
-    const dueItems = categoryId ? [] : allDueItems;
+    const assignments = useAssignmentDueItems();
+    const reminders = useReminderDueItems();
+    const { hasTwoPanes } = useLayout();
 
     const groups: TaskGroup[] = [];
-    if (todayTasks && overdue.items && upcoming.items) {
+    if (todayTasks && overdue.items && upcoming.items && assignments && reminders) {
+        // Due items have no task category, and a second pane lists the reminders itself.
+        const dueItems = categoryId ? [] : [...assignments, ...(hasTwoPanes ? [] : reminders)];
         const dueItemsByDay = groupBy(dueItems, 'day');
         groups.push({ day: today, tasks: todayTasks, dueItems: dueItemsByDay[today] ?? [] });
 

@@ -1,13 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarPages } from '@/components/calendar/CalendarPages';
+import { DayPager, type DaySegment } from '@/components/calendar/day/DayPager';
 import { ModePill } from '@/components/calendar/ModePill';
 import { MonthTitle } from '@/components/calendar/MonthTitle';
-import { TodayButton } from '@/components/calendar/TodayButton';
-import { DayPager, type DaySegment } from '@/components/calendar/day/DayPager';
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
+import { TodayButton } from '@/components/calendar/TodayButton';
 import { CalendarNotices } from '@/components/externalCalendars/CalendarNotices';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { SearchButton } from '@/components/search/SearchButton';
@@ -36,18 +36,13 @@ export function CalendarScreen() {
     const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
 
     const stepPeriod = (step: number) => cursor.showPeriod(cursor.periods.getIndex(day) + step);
-    const showMonth = useCallback(
-        (month: Month) => showDay(month === getMonth(today) ? null : `${month}-01`),
-        [showDay, today]
-    );
-    const openDayScreen = useCallback((openedDay: Day) => navigation.navigate('Day', { day: openedDay }), [navigation]);
-    const openMonth = useCallback(
-        (month: Month) => {
-            showMonth(month);
-            updateSettings({ calendarMode: 'month' });
-        },
-        [showMonth, updateSettings]
-    );
+    const showMonth = (month: Month) => showDay(month === getMonth(today) ? null : `${month}-01`);
+    const openDayScreen = (openedDay: Day) => navigation.navigate('Day', { day: openedDay });
+
+    function openMonth(month: Month) {
+        showMonth(month);
+        updateSettings({ calendarMode: 'month' });
+    }
     useCommands({ today: cursor.showToday, previous: () => stepPeriod(-1), next: () => stepPeriod(1) }, useIsFocused());
 
     const actions = (

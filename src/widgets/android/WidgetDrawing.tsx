@@ -1,3 +1,6 @@
+// The widget library calls these components outside React, where the compiler's hook would throw.
+'use no memo';
+
 import { SvgWidget } from 'react-native-android-widget';
 
 import type { ChartSize } from '@/domain/log/chartLayout';

@@ -1,3 +1,6 @@
+// The widget library calls these components outside React, where the compiler's hook would throw.
+'use no memo';
+
 import { type HexColor, TextWidget } from 'react-native-android-widget';
 
 import { fontFamilies, type FontWeight } from '@/constants/typography';

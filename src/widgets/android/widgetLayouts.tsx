@@ -1,3 +1,6 @@
+// The widget library calls these components outside React, where the compiler's hook would throw.
+'use no memo';
+
 import clamp from 'lodash/clamp';
 import { FlexWidget } from 'react-native-android-widget';
 

@@ -1,68 +1,48 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DiaryCard } from '@/components/diary/DiaryCard';
 import { DayLogs } from '@/components/log/DayLogs';
 import { DayNotes } from '@/components/notes/DayNotes';
-import { DayReminders } from '@/components/reminders/DayReminders';
+import { ReminderGroup } from '@/components/reminders/ReminderGroup';
 import { DayTasks } from '@/components/tasks/DayTasks';
-import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { suggestStartTime } from '@/domain/events/eventFields';
-import { useCalendarItems } from '@/hooks/calendar/useCalendarContent';
-import { useTasksOfDay } from '@/hooks/tasks/useTasks';
-import { useAppServices } from '@/hooks/useAppServices';
+import { useDayContent } from '@/hooks/calendar/useDayContent';
+import { useRecordEditor } from '@/hooks/records/useRecordEditor';
+import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
 import type { Day } from '@/schemas/fields';
 
-import { CalendarItemCard } from '../CalendarItemCard';
+import { DayEvents } from './DayEvents';
 
-/** Everything about one day. */
-export const DayOverview = memo(function DayOverview({ day }: { day: Day }) {
+/** Everything about one day. `day` is read once, so give the component a `key` that identifies it. */
+export function DayOverview({ day }: { day: Day }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { clockStore } = useAppServices();
-    const items = useCalendarItems({ firstDay: day, lastDay: day }, 'full');
-    const tasks = useTasksOfDay(day);
-    // Every section starts its query at once, and they appear together so that none of them jumps.
-    const isLoaded = items !== undefined && tasks !== undefined;
+    const content = useDayContent(day);
+    const diaryEditor = useRecordEditor('diaryEntry', buildEmptyDiaryEntry(day));
 
-    function openNewEvent() {
-        navigation.navigate('NewEvent', { startDay: day, startTime: suggestStartTime(day, clockStore.getState()) });
+    if (!content || !diaryEditor.isLoaded) {
+        return null;
     }
-
     return (
-        <View style={isLoaded ? styles.page : styles.hidden}>
-            <ScrollContent>
-                {items?.map((item) => (
-                    <CalendarItemCard
-                        key={item.key}
-                        item={item}
-                        day={day}
-                    />
-                ))}
-                {items?.length === 0 && (
-                    <Notice
-                        icon="calendar"
-                        text={t('calendar.day.noEvents')}
-                        action={{ label: t('calendar.day.addEvent'), onPress: openNewEvent }}
-                    />
-                )}
-                <DayTasks
-                    day={day}
-                    tasks={tasks ?? []}
-                />
-                <DayReminders day={day} />
-                <DayLogs day={day} />
-                <DayNotes day={day} />
-                <DiaryCard
-                    key={day}
-                    day={day}
-                />
-            </ScrollContent>
-        </View>
+        <ScrollContent>
+            <DayEvents
+                day={day}
+                items={content.items}
+            />
+            <DayTasks
+                day={day}
+                tasks={content.tasks}
+                dueItems={content.assignments}
+            />
+            <ReminderGroup
+                title={t('reminders.title')}
+                reminders={content.reminders}
+            />
+            <DayLogs
+                day={day}
+                entries={content.logEntries}
+            />
+            <DayNotes notes={content.notes} />
+            <DiaryCard editor={diaryEditor} />
+        </ScrollContent>
     );
-});
-
-const styles = StyleSheet.create({ page: { flex: 1 }, hidden: { display: 'none' } });
+}
