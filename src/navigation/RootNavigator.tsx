@@ -8,18 +8,20 @@ import { NotificationLinkHandler } from '@/components/reminders/NotificationLink
 import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { useTheme } from '@/hooks/ui/useTheme';
 
-import { HomeDrawer } from './HomeDrawer';
 import { accountScreens } from './accountScreens';
+import { HomeDrawer } from './HomeDrawer';
 import { logScreens } from './logScreens';
 import { noteScreens } from './noteScreens';
 import { plannerScreens } from './plannerScreens';
 import { premiumScreens } from './premiumScreens';
 import { reminderScreens } from './reminderScreens';
 import { schoolScreens } from './schoolScreens';
+import { stackPresentation, StackScene } from './StackScene';
 
 const RootStack = createNativeStackNavigator({
     // From iOS 26 a swipe anywhere goes back by default, which would take swipes from pagers and the ink canvas.
-    screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
+    screenOptions: { headerShown: false, fullScreenGestureEnabled: false, presentation: stackPresentation },
+    screenLayout: ({ children }) => <StackScene>{children}</StackScene>,
     layout: ({ children }) => (
         <OverlayHost>
             {children}

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiaryCard } from '@/components/diary/DiaryCard';
@@ -13,15 +14,21 @@ import type { Day } from '@/schemas/fields';
 
 import { DayEvents } from './DayEvents';
 
+/** About as many rows as fill a phone's screen. */
+const FIRST_FRAME_ROW_COUNT = 9;
+
 /** Everything about one day. `day` is read once, so give the component a `key` that identifies it. */
 export function DayOverview({ day }: { day: Day }) {
     const { t } = useTranslation();
     const content = useDayContent(day);
     const diaryEditor = useRecordEditor('diaryEntry', buildEmptyDiaryEntry(day));
+    const isLoaded = content !== undefined && diaryEditor.isLoaded;
+    const isPastFirstFrame = useDeferredValue(isLoaded, false);
 
-    if (!content || !diaryEditor.isLoaded) {
+    if (!isLoaded) {
         return null;
     }
+    const fillsScreen = content.items.length + content.tasks.length >= FIRST_FRAME_ROW_COUNT;
     return (
         <ScrollContent>
             <DayEvents
@@ -33,16 +40,20 @@ export function DayOverview({ day }: { day: Day }) {
                 tasks={content.tasks}
                 dueItems={content.assignments}
             />
-            <ReminderGroup
-                title={t('reminders.title')}
-                reminders={content.reminders}
-            />
-            <DayLogs
-                day={day}
-                entries={content.logEntries}
-            />
-            <DayNotes notes={content.notes} />
-            <DiaryCard editor={diaryEditor} />
+            {(isPastFirstFrame || !fillsScreen) && (
+                <>
+                    <ReminderGroup
+                        title={t('reminders.title')}
+                        reminders={content.reminders}
+                    />
+                    <DayLogs
+                        day={day}
+                        entries={content.logEntries}
+                    />
+                    <DayNotes notes={content.notes} />
+                    <DiaryCard editor={diaryEditor} />
+                </>
+            )}
         </ScrollContent>
     );
 }
