@@ -45,6 +45,8 @@ export const HomeDrawer = createDrawerNavigator({
         // A swipe from the edge belongs to the calendar's pager; a swipe still closes the drawer.
         swipeEdgeWidth: 0
     },
+    // A link in the drawer opens a screen above it, and going back must not land on the open drawer.
+    screenListeners: ({ navigation }) => ({ blur: () => navigation.closeDrawer() }),
     drawerContent: () => <DrawerContent />,
     screens: { Tabs }
 });

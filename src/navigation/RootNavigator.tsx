@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlobalCommands } from '@/components/app/GlobalCommands';
-import { NotificationLinkHandler } from '@/components/reminders/NotificationLinkHandler';
+import { IncomingLinkHandler } from '@/components/app/IncomingLinkHandler';
 import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { useTheme } from '@/hooks/ui/useTheme';
 
@@ -26,7 +26,7 @@ const RootStack = createNativeStackNavigator({
         <OverlayHost>
             {children}
             <GlobalCommands />
-            <NotificationLinkHandler />
+            <IncomingLinkHandler />
         </OverlayHost>
     ),
     screens: {

@@ -101,3 +101,13 @@ test('a second window says that the app is open elsewhere', async ({ page, conte
 
     await expect(secondPage.getByText('Fernday is open in another window')).toBeVisible();
 });
+
+test('going back from a link in the drawer shows the tabs', async ({ page }) => {
+    await openApp(page, '/');
+    await getButton(page, 'Open menu').click();
+    await getButton(page, 'Reminders').click();
+
+    await getButton(page, 'Back').click();
+
+    await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+});

@@ -6,16 +6,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CalendarToggles } from '@/components/externalCalendars/CalendarToggles';
-import { PremiumDrawerLink } from '@/components/premium/PremiumDrawerLink';
-import { RemindersDrawerLink } from '@/components/reminders/RemindersDrawerLink';
-import { ConnectionsDrawerLink } from '@/components/sharing/ConnectionsDrawerLink';
 import { SharedCalendarToggle } from '@/components/sharing/SharedCalendarToggle';
-import { DrawerBanner } from '@/components/sync/DrawerBanner';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { spacing } from '@/constants/layout';
 import { useAllCategories } from '@/hooks/settings/useCategories';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/useSetting';
+import { useConnections } from '@/hooks/sharing/useConnections';
 
+import { DrawerBanner } from './DrawerBanner';
 import { DrawerLink, DrawerToggle } from './DrawerRows';
 
 export function DrawerPanel() {
@@ -24,6 +22,9 @@ export function DrawerPanel() {
     const navigation = useNavigation();
     const updateSettings = useUpdateSettings();
     const hiddenCategoryNames = useSetting('hiddenCategoryNames');
+    const invitations = useConnections()?.filter(
+        ({ status, inviteDirection }) => status === 'pending' && inviteDirection === 'received'
+    );
     // One toggle covers the event and task categories that share a name.
     const categories = uniqBy(
         useAllCategories()?.filter(({ kind }) => kind === 'event' || kind === 'task'),
@@ -54,9 +55,25 @@ export function DrawerPanel() {
                 <CalendarToggles />
                 <SharedCalendarToggle />
                 <View style={styles.spacer} />
-                <RemindersDrawerLink />
-                <ConnectionsDrawerLink />
-                <PremiumDrawerLink />
+                <DrawerLink
+                    icon="bell"
+                    label={t('reminders.title')}
+                    onPress={() => navigation.navigate('Reminders')}
+                />
+                <DrawerLink
+                    icon="users"
+                    label={
+                        invitations?.length
+                            ? t('sharing.titleWithRequests', { count: invitations.length })
+                            : t('sharing.title')
+                    }
+                    onPress={() => navigation.navigate('Connections')}
+                />
+                <DrawerLink
+                    icon="star"
+                    label={t('premium.title')}
+                    onPress={() => navigation.navigate('Premium')}
+                />
                 <DrawerLink
                     icon="settings"
                     label={t('settings.title')}

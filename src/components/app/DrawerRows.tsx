@@ -1,4 +1,3 @@
-import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { CheckCircle } from '@/components/ui/CheckCircle';
@@ -36,18 +35,10 @@ export function DrawerToggle({ label, color, isChecked, onToggle }: DrawerToggle
     );
 }
 
-/** Closes the drawer and then calls `onPress`. */
 export function DrawerLink({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
-    const navigation = useNavigation();
-
-    function handlePress() {
-        navigation.dispatch(DrawerActions.closeDrawer());
-        onPress();
-    }
-
     return (
         <Touchable
-            onPress={handlePress}
+            onPress={onPress}
             style={styles.row}
         >
             <Icon

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { palette } from '@/constants/palette';
@@ -30,10 +30,7 @@ export function FailureScreen({ failure, onRetry }: { failure: Failure; onRetry:
     const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
     return (
         <ThemeContext value={theme}>
-            <ScrollView
-                style={{ backgroundColor: theme.colors.background }}
-                contentContainerStyle={styles.content}
-            >
+            <View style={[styles.screen, { backgroundColor: theme.colors.background }]}>
                 <EmptyState
                     icon={failureIcons[failure]}
                     iconColor={palette.amber}
@@ -41,9 +38,9 @@ export function FailureScreen({ failure, onRetry }: { failure: Failure; onRetry:
                     message={t(`common.errors.${failure}.message`)}
                     action={{ label: t('common.retry'), onPress: onRetry }}
                 />
-            </ScrollView>
+            </View>
         </ThemeContext>
     );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -5,7 +5,7 @@ import { useAppServices } from '@/hooks/useAppServices';
 import { DESKTOP_AUTH_RETURN_URL } from '@/platform/desktop/openSystemAuthBrowser';
 
 /** Opens the item of a tapped notification, and of a link that the desktop shell receives. */
-export function NotificationLinkHandler() {
+export function IncomingLinkHandler() {
     const { notifier, desktopBridge } = useAppServices().platform;
     const container = use(NavigationContainerRefContext);
     const openPath = useEffectEvent(useLinkTo());

@@ -1,4 +1,4 @@
-import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,15 +20,10 @@ export function DrawerBanner() {
     const navigation = useNavigation();
     const { status, account } = useSession();
 
-    function openAccount() {
-        navigation.dispatch(DrawerActions.closeDrawer());
-        navigation.navigate(status === 'active' ? 'Account' : 'SignIn');
-    }
-
     return (
         <View style={[styles.banner, { paddingTop: insets.top, paddingLeft: insets.left }]}>
             <Touchable
-                onPress={openAccount}
+                onPress={() => navigation.navigate(status === 'active' ? 'Account' : 'SignIn')}
                 style={styles.button}
             >
                 {account ? (
