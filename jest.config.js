@@ -20,8 +20,13 @@ const transformedPackages = [
 ];
 
 const commonOptions = {
-    // The path aliases of tsconfig.json.
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@protocol/(.*)$': '<rootDir>/protocol/$1' },
+    moduleNameMapper: {
+        // Jest misreads the export patterns of this package, so Node resolves it.
+        '^chrono-node/en$': require.resolve('chrono-node/en'),
+        // The path aliases of tsconfig.json.
+        '^@/(.*)$': '<rootDir>/src/$1',
+        '^@protocol/(.*)$': '<rootDir>/protocol/$1'
+    },
     modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
     transformIgnorePatterns: [
         `/node_modules/(?!${transformedPackages.join('|')})`,

@@ -69,6 +69,9 @@ test('diary', async ({ page }) => {
     await page.getByRole('radio', { name: 'Year in moods' }).click();
     await getButton(page, 'Previous year').click();
     await captureScreen(page, 'diary-moods');
+    await getButton(page, /^December 2026/).click();
+    await captureScreen(page, 'diary-mood-month');
+    await page.keyboard.press('Escape');
     await getButton(page, 'Write about today').click();
     await captureScreen(page, 'diary-editor');
 });

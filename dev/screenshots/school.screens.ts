@@ -52,7 +52,7 @@ test('timetable', async ({ page }) => {
 test('exams', async ({ page }) => {
     await openApp(page, '/school?segment=exams', ['sample']);
     await captureScreen(page, 'exams');
-    await getButton(page, /^Next exam/).click();
+    await getButton(page, /Winter finals/).click();
     await captureScreen(page, 'exam');
     await getButton(page, 'Edit exam').click();
     await captureScreen(page, 'exam-editor');

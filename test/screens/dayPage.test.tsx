@@ -40,6 +40,15 @@ describe('the Day page', () => {
 
         expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
     });
+
+    it('adds a task that was typed but not submitted when the user goes back', async () => {
+        await renderApp({ path: '/day/2027-01-15' });
+        await enterText('Add a task', 'Buy milk');
+
+        await pressButton('Back');
+
+        expect(await screen.findByRole('button', { name: 'Friday 15 January, 1 task to do' })).toBeOnTheScreen();
+    });
 });
 
 describe('the diary on the Day page', () => {

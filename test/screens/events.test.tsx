@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { LocalEvent } from '@/schemas/events/event';
 
-import { buildIcsFile } from '../support/buildIcsFile';
 import { buildEvent } from '../support/builders';
+import { buildIcsFile } from '../support/buildIcsFile';
 import { enterText, pickValue, pressButton, pressControl, setSwitch } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
@@ -170,5 +171,30 @@ describe('.ics files', () => {
         await pressButton(/Export events/);
 
         expect(platform.documentExchange.exportedFiles[0]?.content.toString()).toContain('SUMMARY:Gym');
+    });
+});
+
+describe('the links of an event', () => {
+    beforeEach(async () => {
+        const event = buildEvent({ location: 'Elm Road 4 & 5', notes: 'Agenda at https://example.com/agenda.' });
+        await renderApp({ path: `/events/${event.id}`, records: { event: [event] } });
+    });
+
+    it('opens the location in the maps app', async () => {
+        const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+        await pressButton('Elm Road 4 & 5');
+
+        expect(openUrl).toHaveBeenLastCalledWith(
+            Platform.select({ ios: 'maps:?q=Elm%20Road%204%20%26%205', android: 'geo:0,0?q=Elm%20Road%204%20%26%205' })
+        );
+    });
+
+    it('opens a web address in the notes', async () => {
+        const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+        await pressControl('link', 'https://example.com/agenda');
+
+        expect(openUrl).toHaveBeenLastCalledWith('https://example.com/agenda');
     });
 });

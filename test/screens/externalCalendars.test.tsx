@@ -98,6 +98,19 @@ describe('Google', () => {
             expect(await listItems('2027-01')).toMatchObject([{ title: 'Dentist', calendarId: 'local' }])
         );
     });
+
+    it('adds an event to the calendar chosen in Quick add', async () => {
+        const { platform, google } = await openExternalCalendars();
+        await renderApp({ platform });
+        await pressButton('Quick add');
+        await enterText('Title', 'Dentist');
+
+        await pressButton('Fernday');
+        await pressControl('radio', 'Google · Work');
+        await pressButton('Add event');
+
+        await waitFor(() => expect(google.primaryCalendar.listInstances()).toMatchObject([{ summary: 'Dentist' }]));
+    });
 });
 
 describe('device calendars', () => {

@@ -280,6 +280,7 @@ describe('diary', () => {
 
         platform.clock.setClock({ currentDate: '2027-01-05', timeZone: 'Europe/London' });
         await restartApp(platform, '/diary?segment=moods');
+        await pressButton('January 2027, 1 day with a mood');
 
         expect(await screen.findByLabelText('Friday 1 January, Great')).toBeOnTheScreen();
     });

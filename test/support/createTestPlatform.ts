@@ -1,20 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import { convertLocalToInstant } from '@/domain/dates/timeZones';
-import type { PlatformServices } from '@/platform/PlatformServices';
 import type { AppConfig } from '@/platform/config/AppConfig';
 import type { LocalePreferences } from '@/platform/locale/LocalePreferences';
-import type { KeyValueStore } from '@/platform/storage/KeyValueStore';
-import type { Day, Time } from '@/schemas/fields';
+import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
+import type { PlatformServices } from '@/platform/PlatformServices';
+import type { Day, Instant, Time } from '@/schemas/fields';
+import type { WidgetSnapshot } from '@/schemas/widgets/widgetSnapshot';
 
 import { openNodeSqlConnection } from '../../dev/node/openNodeSqlConnection';
 import { createRecordingNotifier } from '../../dev/standIns/createRecordingNotifier';
 
 import { createFakeCalendarSource } from './createFakeCalendarSource';
+import { createTestBilling } from './createTestBilling';
 import { createTestDocumentExchange } from './createTestDocumentExchange';
-import { createTestLogPlatform } from './createTestLogPlatform';
-import { createTestPremiumPlatform } from './createTestPremiumPlatform';
-import { createTestSyncPlatform } from './createTestSyncPlatform';
+import { createTestNetwork } from './createTestNetwork';
+import { createMemoryFileStore, createMemoryKeyValueStore, createMemoryTokenStore } from './memoryStores';
 
 export interface TestClockOptions {
     currentDate?: Day;
@@ -41,15 +42,6 @@ function createTestLifecycle() {
             return () => void listeners.delete(listener);
         },
         setForeground: (isForeground: boolean) => listeners.forEach((listener) => listener(isForeground))
-    };
-}
-
-function createMemoryKeyValueStore(): KeyValueStore {
-    const values = new Map<string, string>();
-    return {
-        getItem: async (key) => values.get(key) ?? null,
-        setItem: async (key, value) => void values.set(key, value),
-        removeItem: async (key) => void values.delete(key)
     };
 }
 
@@ -86,9 +78,25 @@ export function createTestPlatform(clockOptions: TestClockOptions = {}) {
         openSqlConnection: async () => sqlConnection,
         openSystemSettings: jest.fn(),
         systemReminderStore: null as PlatformServices['systemReminderStore'],
-        ...createTestSyncPlatform(),
-        ...createTestLogPlatform(),
-        ...createTestPremiumPlatform()
+        fileStore: createMemoryFileStore(),
+        network: createTestNetwork(),
+        tokenStore: createMemoryTokenStore(),
+        billing: createTestBilling(),
+        widgetHost: { publishSnapshot: jest.fn<Promise<void>, [WidgetSnapshot]>(async () => undefined) },
+        health: {
+            checkAvailability: jest.fn(async (): Promise<boolean> => true),
+            checkPermission: jest.fn(async (): Promise<boolean> => true),
+            requestPermission: jest.fn(async (): Promise<boolean> => true),
+            getStepCount: jest.fn<Promise<number>, [Instant, Instant]>(async () => 0)
+        },
+        photoPicker: {
+            pickFromLibrary: jest.fn(async (): Promise<PickedPhoto[]> => []),
+            takePhoto: jest.fn(async (): Promise<PickedPhoto[] | 'denied'> => [])
+        },
+        printer: {
+            printHtml: jest.fn<Promise<void>, [string]>(async () => undefined),
+            sharePdf: jest.fn<Promise<void>, [string, string]>(async () => undefined)
+        }
     } satisfies PlatformServices;
     return { ...platform, sqlConnection };
 }

@@ -12,22 +12,24 @@ import { useShowToast } from '@/hooks/ui/useShowToast';
 import { useAppServices } from '@/hooks/useAppServices';
 
 export function EraseRow() {
-    const { t } = useTranslation(undefined, { keyPrefix: 'backup.erase' });
+    const { t } = useTranslation();
     const { eraseDevice } = useAppServices().sync.account;
     const { account } = useSession();
     const unsyncedCount = useUnsyncedCount();
     const requestConfirmation = useRequestConfirmation();
     const showToast = useShowToast();
-    const erasure = useServerAction(() => eraseDevice().then(() => showToast({ text: t('done') })), {
+    const erasure = useServerAction(() => eraseDevice().then(() => showToast({ text: t('backup.erase.done') })), {
         showsErrorToast: true
     });
 
     function confirmErasure() {
-        const unsyncedWarning = unsyncedCount > 0 && t('unsynced', { count: unsyncedCount });
+        const unsyncedWarning = unsyncedCount > 0 && t('backup.erase.unsynced', { count: unsyncedCount });
         requestConfirmation({
-            title: t('title'),
-            message: account ? compact([unsyncedWarning, t('signedIn')]).join(' ') : t('signedOut'),
-            confirmLabel: t('confirm'),
+            title: t('backup.erase.title'),
+            message: account
+                ? compact([unsyncedWarning, t('backup.erase.signedIn')]).join(' ')
+                : t('backup.erase.signedOut'),
+            confirmLabel: t('backup.erase.confirm'),
             isDestructive: true,
             onConfirm: erasure.runAction
         });
@@ -38,7 +40,7 @@ export function EraseRow() {
             icon="smartphone"
             iconColor={palette.red}
             tone="danger"
-            title={t('label')}
+            title={t('backup.erase.label')}
             hasChevron={false}
             onPress={erasure.isPending ? undefined : confirmErasure}
         >

@@ -14,33 +14,33 @@ import { exportBackup, type ExportResult } from '@/services/backup/exportBackup'
 import { TaskProgress } from './TaskProgress';
 
 function ExportIntroduction({ hasFailed }: { hasFailed: boolean }) {
-    const { t } = useTranslation(undefined, { keyPrefix: 'backup.export' });
+    const { t } = useTranslation();
     return (
         <>
-            <Text tone="textMuted">{t('message')}</Text>
+            <Text tone="textMuted">{t('backup.export.message')}</Text>
             <RowCard>
                 <ListRow
                     icon="archive"
                     iconColor={palette.green}
-                    title={t('everything')}
-                    subtitle={t('everythingDetail')}
+                    title={t('backup.export.everything')}
+                    subtitle={t('backup.export.everythingDetail')}
                 />
                 <ListRow
                     icon="file-text"
                     iconColor={palette.blue}
-                    title={t('readable')}
-                    subtitle={t('readableDetail')}
+                    title={t('backup.export.readable')}
+                    subtitle={t('backup.export.readableDetail')}
                 />
             </RowCard>
             {hasFailed ? (
                 <Notice
                     isError
-                    text={t('failed')}
+                    text={t('backup.export.failed')}
                 />
             ) : (
                 <Notice
                     icon="unlock"
-                    text={t('privacy')}
+                    text={t('backup.export.privacy')}
                 />
             )}
         </>
@@ -48,7 +48,7 @@ function ExportIntroduction({ hasFailed }: { hasFailed: boolean }) {
 }
 
 function ExportOutcome({ fileName, itemCount, mediaCount, missingMediaCount }: ExportResult) {
-    const { t } = useTranslation(undefined, { keyPrefix: 'backup.export' });
+    const { t } = useTranslation();
     return (
         <>
             <Text tone="textMuted">{fileName}</Text>
@@ -56,20 +56,20 @@ function ExportOutcome({ fileName, itemCount, mediaCount, missingMediaCount }: E
                 <ListRow
                     icon="check"
                     iconColor={palette.green}
-                    title={t('items')}
+                    title={t('backup.export.items')}
                     value={itemCount.toLocaleString()}
                 />
                 <ListRow
                     icon="image"
                     iconColor={palette.orange}
-                    title={t('files')}
+                    title={t('backup.export.files')}
                     value={mediaCount.toLocaleString()}
                 />
             </RowCard>
             {missingMediaCount > 0 && (
                 <Notice
                     isError
-                    text={t('missing', { count: missingMediaCount })}
+                    text={t('backup.export.missing', { count: missingMediaCount })}
                 />
             )}
         </>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { Card, RowCard } from '@/components/ui/Card';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -12,26 +12,29 @@ import { YearStepper } from '@/components/ui/YearStepper';
 import { sizes } from '@/constants/layout';
 import { listMoods } from '@/database/diary/diaryEntryRepository';
 import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
-import { getYear } from '@/domain/dates/months';
+import { getYear, getYearRange, listMonthsOfYear, type Month } from '@/domain/dates/months';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useToday } from '@/hooks/useClock';
 import { moods } from '@/schemas/diary/diaryEntry';
 
-import { MoodGrid } from './MoodGrid';
-import { moodIcons } from './MoodPicker';
 import { moodColors } from './moodColors';
+import { MoodMonthRow } from './MoodMonthRow';
+import { MoodMonthSheet } from './MoodMonthSheet';
+import { moodIcons } from './MoodPicker';
 
 export function MoodYear() {
     const { t } = useTranslation();
     const currentYear = getYear(useToday());
     const [year, setYear] = useState(currentYear);
+    const [openMonth, setOpenMonth] = useState<Month | null>(null);
     const moodDays = useDatabaseQuery({
         queryKey: ['moodsOfYear', year],
         tables: [diaryEntryTable],
-        query: (orm) => listMoods(orm, { firstDay: `${year}-01-01`, lastDay: `${year}-12-31` }),
+        query: (orm) => listMoods(orm, getYearRange(year)),
         keepsPreviousResult: true
     });
     const dayCounts = countBy(moodDays, 'mood');
+    const moodsByDay = new Map(moodDays?.map(({ day, mood }) => [day, mood]));
 
     return (
         <ScrollContent maxWidth={sizes.maxFormWidth}>
@@ -70,10 +73,23 @@ export function MoodYear() {
                 ))}
             </Card>
             {moodDays?.length === 0 && <Notice text={t('diary.noMoods')} />}
-            <MoodGrid
-                year={year}
-                moodsByDay={new Map(moodDays?.map(({ day, mood }) => [day, mood]))}
-            />
+            <RowCard>
+                {listMonthsOfYear(year).map((month) => (
+                    <MoodMonthRow
+                        key={month}
+                        month={month}
+                        moodsByDay={moodsByDay}
+                        onPress={() => setOpenMonth(month)}
+                    />
+                ))}
+            </RowCard>
+            {openMonth && (
+                <MoodMonthSheet
+                    month={openMonth}
+                    moodsByDay={moodsByDay}
+                    onClose={() => setOpenMonth(null)}
+                />
+            )}
         </ScrollContent>
     );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +9,7 @@ import { convertDraftToFields } from '@/domain/events/eventFields';
 import { formatEventTiming } from '@/domain/events/formatEventTiming';
 import { useScopePrompt } from '@/hooks/events/useScopePrompt';
 import { useViewer } from '@/hooks/events/useViewer';
-import { useRunAction } from '@/hooks/ui/useRunAction';
-import { useShowToast } from '@/hooks/ui/useShowToast';
-import { useAppServices } from '@/hooks/useAppServices';
+import { useShareText } from '@/hooks/ui/useShareText';
 import type { EventDraft, SeriesScope } from '@/schemas/events/event';
 
 interface EventActionsProps {
@@ -25,9 +24,7 @@ export function EventActions({ draft, deleteScopes, onDelete }: EventActionsProp
     const { t } = useTranslation();
     const navigation = useNavigation();
     const viewer = useViewer();
-    const { shareText, copyText } = useAppServices().platform.documentExchange;
-    const runAction = useRunAction();
-    const showToast = useShowToast();
+    const { canShare, shareOrCopyText } = useShareText();
     const { requestScope, scopeSheet } = useScopePrompt(t('events.scopes.deleteTitle'));
 
     function duplicateEvent() {
@@ -39,14 +36,9 @@ export function EventActions({ draft, deleteScopes, onDelete }: EventActionsProp
         });
     }
 
-    async function shareEvent() {
-        const text = [draft.title, formatEventTiming(draft, viewer).join(', '), draft.location, draft.notes]
-            .filter(Boolean)
-            .join('\n');
-        await (shareText ?? copyText)(text);
-        if (!shareText) {
-            showToast({ text: t('events.copied') });
-        }
+    function shareEvent() {
+        const timing = formatEventTiming(draft, viewer).join(', ');
+        shareOrCopyText(compact([draft.title, timing, draft.location, draft.notes]).join('\n'));
     }
 
     async function deleteEvent() {
@@ -66,9 +58,9 @@ export function EventActions({ draft, deleteScopes, onDelete }: EventActionsProp
             />
             <ListRow
                 icon="share"
-                title={t(shareText ? 'events.shareAsText' : 'events.copyAsText')}
+                title={t(canShare ? 'events.shareAsText' : 'events.copyAsText')}
                 hasChevron={false}
-                onPress={() => runAction('Sharing an event', shareEvent)}
+                onPress={shareEvent}
             />
             {onDelete && (
                 <ListRow

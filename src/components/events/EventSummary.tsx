@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MarkdownText } from '@/components/notes/detail/MarkdownText';
 import { Card, RowCard } from '@/components/ui/Card';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import { formatEventTiming } from '@/domain/events/formatEventTiming';
+import { splitLinks } from '@/domain/events/splitLinks';
 import { useViewer } from '@/hooks/events/useViewer';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getTint } from '@/lib/colors';
 import type { EventDetails } from '@/schemas/events/event';
+
+import { LocationRow } from './LocationRow';
 
 interface EventSummaryProps {
     details: EventDetails;
@@ -56,22 +60,19 @@ export function EventSummary({ details, color, caption, children }: EventSummary
                     subtitle={times}
                 />
                 {details.location ? (
-                    <ListRow
-                        icon="map-pin"
-                        iconColor={color}
-                        title={details.location}
+                    <LocationRow
+                        location={details.location}
+                        color={color}
                     />
                 ) : null}
                 {children}
             </RowCard>
             {details.notes ? (
                 <Card>
-                    <Text
+                    <MarkdownText
                         selectable
-                        dataDetectorType="all"
-                    >
-                        {details.notes}
-                    </Text>
+                        spans={splitLinks(details.notes)}
+                    />
                 </Card>
             ) : null}
         </>

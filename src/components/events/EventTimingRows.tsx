@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/ui/DateField';
-import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowError } from '@/components/ui/RowError';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TimeField } from '@/components/ui/TimeField';
-import { spacing } from '@/constants/layout';
 import { moveTiming } from '@/domain/events/eventFields';
 import type { LocalTiming } from '@/schemas/events/eventFields';
 
@@ -65,13 +63,7 @@ export function EventTimingRows({ timing, endError, onChange }: EventTimingRowsP
                     />
                 )}
             </ListRow>
-            {isEndInvalid && (
-                <View style={styles.error}>
-                    <FieldError message={endError} />
-                </View>
-            )}
+            <RowError message={endError} />
         </>
     );
 }
-
-const styles = StyleSheet.create({ error: { paddingHorizontal: spacing.card, paddingBottom: spacing.small } });

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { ShowMoreRow } from '@/components/ui/ShowMoreRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/constants/limits';
@@ -108,13 +109,10 @@ export function ImportPreviewForm({ fileName, preview, onImport, onChooseFile }:
                                 subtitle={t(`events.import.skipReasons.${reason}`, limits)}
                             />
                         ))}
+                        {skippedEntries.length > skippedLimit && (
+                            <ShowMoreRow onPress={() => setSkippedLimit(skippedLimit + SKIPPED_PAGE_SIZE)} />
+                        )}
                     </RowCard>
-                    {skippedEntries.length > skippedLimit && (
-                        <TextButton
-                            label={t('common.showMore')}
-                            onPress={() => setSkippedLimit(skippedLimit + SKIPPED_PAGE_SIZE)}
-                        />
-                    )}
                 </>
             )}
         </>

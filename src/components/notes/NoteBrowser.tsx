@@ -17,7 +17,7 @@ import { FolderRows } from './folders/FolderRows';
 
 /** The search field, tags, child folders and notes of one folder. The root lists the notes of every folder. */
 export function NoteBrowser({ selection }: { selection: NoteSelection }) {
-    const { folderId, tag: selectedTag, selectTag, createNote } = selection;
+    const { folderId, hasNotes, tag: selectedTag, selectTag, createNote } = selection;
     const { t } = useTranslation();
     const [query, setQuery] = useState('');
     const terms = useSearchTerms(query);
@@ -25,7 +25,7 @@ export function NoteBrowser({ selection }: { selection: NoteSelection }) {
     const usedTags = useTags(folderId);
     const folders = useChildFolders(folderId ?? null);
     const totalTrashedCount = useTrashedNoteCount();
-    if (!notes || !usedTags || !folders || totalTrashedCount === undefined) {
+    if (!notes || !usedTags || !folders || totalTrashedCount === undefined || hasNotes === undefined) {
         return null;
     }
 
@@ -49,7 +49,7 @@ export function NoteBrowser({ selection }: { selection: NoteSelection }) {
             action={{ icon: 'plus', label: t('notes.new'), onPress: createNote }}
         />
     );
-    if (selection.hasNotes === false && !isFiltered && !hasFolderSection) {
+    if (!hasNotes && !isFiltered && !hasFolderSection) {
         return emptyState;
     }
     return (
@@ -93,7 +93,7 @@ export function NoteBrowser({ selection }: { selection: NoteSelection }) {
                         />
                     ) : null
                 }
-                footer={notes.length === 0 && (isFiltered || !selection.hasNotes) ? emptyState : null}
+                footer={notes.length === 0 && (isFiltered || !hasNotes) ? emptyState : null}
                 onEndReached={loadMore}
             />
         </>

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { KeyboardAwareListScroller } from '@/components/ui/KeyboardAwareListScroller';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { sizes, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import type { NoteSummary } from '@/database/notes/noteRepository';
 import { useNotePreferences } from '@/hooks/notes/useNotePreferences';
 import type { NoteSelection } from '@/hooks/notes/useNoteSelection';
@@ -97,17 +96,13 @@ export function NoteGrid({ notes, terms, selection, folderSection, footer, onEnd
             onLayout={onLayout}
             style={styles.grid}
         >
-            <FlashList
+            <ScreenList
                 data={buildRows(notes, columnCount, folderSection !== null)}
                 keyExtractor={(row) => (typeof row === 'string' ? row : row.map((note) => note.id).join())}
                 getItemType={(row) => (typeof row === 'string' ? row : 'tiles')}
                 renderItem={({ item }) => renderRow(item)}
                 ListFooterComponent={footer}
                 onEndReached={onEndReached}
-                keyboardDismissMode="on-drag"
-                maintainVisibleContentPosition={{ disabled: true }}
-                renderScrollComponent={KeyboardAwareListScroller}
-                contentContainerStyle={styles.content}
             />
             {menuNote && (
                 <NoteMenuSheet
@@ -121,7 +116,6 @@ export function NoteGrid({ notes, terms, selection, folderSection, footer, onEnd
 
 const styles = StyleSheet.create({
     grid: { flex: 1 },
-    content: { paddingBottom: sizes.addButtonClearance },
     fixedRow: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
     tileRow: { flexDirection: 'row', paddingHorizontal: spacing.gutter - spacing.gap / 2, paddingBottom: spacing.gap },
     cell: { paddingHorizontal: spacing.gap / 2 }

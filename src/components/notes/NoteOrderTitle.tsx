@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { SectionTitle } from '@/components/ui/SectionTitle';
-import { TextButton } from '@/components/ui/TextButton';
-import { spacing } from '@/constants/layout';
+import { SectionAction } from '@/components/ui/SectionAction';
 import { useNotePreferences } from '@/hooks/notes/useNotePreferences';
 import { noteOrders } from '@/schemas/notes/notePreferences';
 
@@ -15,14 +12,12 @@ export function NoteOrderTitle() {
     const { order, updatePreferences } = useNotePreferences();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     return (
-        <View style={styles.title}>
-            <SectionTitle title={t(`notes.orders.${order}`)}>
-                <TextButton
-                    variant="secondary"
-                    label={t('notes.sort')}
-                    onPress={() => setIsSheetOpen(true)}
-                />
-            </SectionTitle>
+        <>
+            <SectionAction
+                title={t(`notes.orders.${order}`)}
+                label={t('notes.sort')}
+                onPress={() => setIsSheetOpen(true)}
+            />
             {isSheetOpen && (
                 <OptionSheet
                     title={t('notes.sortTitle')}
@@ -32,9 +27,6 @@ export function NoteOrderTitle() {
                     onClose={() => setIsSheetOpen(false)}
                 />
             )}
-        </View>
+        </>
     );
 }
-
-// The button's touch target already spaces the heading from its neighbours.
-const styles = StyleSheet.create({ title: { marginTop: -6, marginBottom: -spacing.gap } });

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { KeyboardAwareListScroller } from '@/components/ui/KeyboardAwareListScroller';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TextButton } from '@/components/ui/TextButton';
 import { sizes, spacing } from '@/constants/layout';
@@ -26,7 +25,7 @@ export function SearchResultList({ terms, selectedKind, onSelectKind }: SearchRe
     const rows = groups.flatMap((group) => [null, ...group.results].map((result) => ({ group, result })));
     const emptyState = matchedTerms.length > 0 ? 'noResults' : 'prompt';
     return (
-        <FlashList
+        <ScreenList
             data={rows}
             keyExtractor={({ group, result }) => `${group.kind}:${result?.id}`}
             getItemType={({ result }) => (result ? 'result' : 'heading')}
@@ -61,16 +60,11 @@ export function SearchResultList({ terms, selectedKind, onSelectKind }: SearchRe
                 </View>
             }
             onEndReached={loadMore}
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderScrollComponent={KeyboardAwareListScroller}
-            contentContainerStyle={styles.list}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    list: { paddingHorizontal: spacing.gutter, paddingBottom: sizes.addButtonClearance },
-    heading: { minHeight: 40, justifyContent: 'center' },
+    heading: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.gutter },
     empty: { paddingTop: spacing.section }
 });

@@ -75,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: 12,
+        marginHorizontal: spacing.gutter,
         marginBottom: 6,
         paddingHorizontal: spacing.card,
         paddingVertical: spacing.gap,

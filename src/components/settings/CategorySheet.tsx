@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ColorPicker } from '@/components/ui/ColorPicker';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
-import { deleteRecords, saveRecords } from '@/database/records/recordWrites';
+import { SheetFormButtons } from '@/components/ui/SheetFormButtons';
+import { deleteRecords, saveFormValues } from '@/database/records/recordWrites';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { useCategories } from '@/hooks/settings/useCategories';
 import { type Category, categorySchema } from '@/schemas/settings/category';
@@ -29,7 +28,7 @@ export function CategorySheet({ category, onClose }: { category: Category; onClo
     const saveCategory = handleSubmit(async (values) => {
         if (categories.some(({ id, name }) => id !== values.id && name.toLowerCase() === values.name.toLowerCase())) {
             setError('name', { message: t('settings.categories.nameTaken') });
-        } else if (await runWrite((transaction) => saveRecords(transaction, 'category', [values]))) {
+        } else if (await runWrite((transaction) => saveFormValues(transaction, 'category', values, category))) {
             onClose();
         }
     });
@@ -62,19 +61,11 @@ export function CategorySheet({ category, onClose }: { category: Category; onClo
                 value={colorField.value}
                 onChange={colorField.onChange}
             />
-            <ButtonRow>
-                {!isNew && !isLogCategory && (
-                    <Button
-                        variant="danger"
-                        label={t('common.delete')}
-                        onPress={deleteCategory}
-                    />
-                )}
-                <Button
-                    label={t('common.save')}
-                    onPress={() => void saveCategory()}
-                />
-            </ButtonRow>
+            <SheetFormButtons
+                isSubmitting={formState.isSubmitting}
+                onSubmit={() => void saveCategory()}
+                onDelete={isNew || isLogCategory ? undefined : deleteCategory}
+            />
         </Sheet>
     );
 }

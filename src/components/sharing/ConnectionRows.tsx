@@ -12,7 +12,7 @@ import type { Connection } from '@protocol/sharing';
 import { PersonLabel } from './PersonLabel';
 
 export function RequestRow({ connection }: { connection: Connection }) {
-    const { t } = useTranslation(undefined, { keyPrefix: 'sharing.requests' });
+    const { t } = useTranslation();
     const { sharing } = useAppServices();
     const acceptance = useServerAction(sharing.acceptInvitation, { showsErrorToast: true });
     const removal = useServerAction(sharing.removeConnection, { showsErrorToast: true });
@@ -22,12 +22,14 @@ export function RequestRow({ connection }: { connection: Connection }) {
         <Row style={styles.row}>
             <PersonLabel
                 connection={connection}
-                subtitle={t(inviteDirection)}
+                subtitle={t(`sharing.requests.${inviteDirection}`)}
             />
             <View style={styles.buttons}>
                 <IconButton
                     icon="x"
-                    label={t(inviteDirection === 'sent' ? 'cancel' : 'decline', { name })}
+                    label={t(inviteDirection === 'sent' ? 'sharing.requests.cancel' : 'sharing.requests.decline', {
+                        name
+                    })}
                     isDisabled={isBusy}
                     onPress={() => removal.runAction(connection)}
                 />
@@ -35,7 +37,7 @@ export function RequestRow({ connection }: { connection: Connection }) {
                     <IconButton
                         icon="check"
                         variant="selected"
-                        label={t('accept', { name })}
+                        label={t('sharing.requests.accept', { name })}
                         isDisabled={isBusy}
                         onPress={() => acceptance.runAction(connection)}
                     />
@@ -46,16 +48,16 @@ export function RequestRow({ connection }: { connection: Connection }) {
 }
 
 export function PeerRow({ connection }: { connection: Connection }) {
-    const { t } = useTranslation(undefined, { keyPrefix: 'sharing.people' });
+    const { t } = useTranslation();
     const requestConfirmation = useRequestConfirmation();
     const removal = useServerAction(useAppServices().sharing.removeConnection, { showsErrorToast: true });
     const { displayName: name } = connection;
 
     function confirmRemoval() {
         requestConfirmation({
-            title: t('confirmTitle', { name }),
-            message: t('confirmMessage'),
-            confirmLabel: t('confirm'),
+            title: t('sharing.people.confirmTitle', { name }),
+            message: t('sharing.people.confirmMessage'),
+            confirmLabel: t('sharing.people.confirm'),
             isDestructive: true,
             onConfirm: () => removal.runAction(connection)
         });
@@ -66,7 +68,7 @@ export function PeerRow({ connection }: { connection: Connection }) {
             <PersonLabel connection={connection} />
             <IconButton
                 icon="user-minus"
-                label={t('remove', { name })}
+                label={t('sharing.people.remove', { name })}
                 isDisabled={removal.isPending}
                 onPress={confirmRemoval}
             />

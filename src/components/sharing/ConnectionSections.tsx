@@ -19,13 +19,13 @@ interface ConnectionSectionsProps {
 }
 
 export function ConnectionSections({ connections, isLoading }: ConnectionSectionsProps) {
-    const { t } = useTranslation(undefined, { keyPrefix: 'sharing' });
+    const { t } = useTranslation();
     const [requests, peers] = partition(connections, (connection) => connection.status === 'pending');
     return (
         <>
             {requests.length > 0 && (
                 <>
-                    <SectionTitle title={t('requests.title')} />
+                    <SectionTitle title={t('sharing.requests.title')} />
                     <RowCard>
                         {sortBy(requests, 'inviteDirection').map((connection) => (
                             <RequestRow
@@ -36,7 +36,7 @@ export function ConnectionSections({ connections, isLoading }: ConnectionSection
                     </RowCard>
                 </>
             )}
-            <SectionTitle title={t('people.title')} />
+            <SectionTitle title={t('sharing.people.title')} />
             <RowCard>
                 {peers.map((connection) => (
                     <PeerRow
@@ -48,8 +48,8 @@ export function ConnectionSections({ connections, isLoading }: ConnectionSection
                     <ListRow
                         icon="users"
                         iconColor={palette.slate}
-                        title={t(isLoading ? 'loading' : 'people.empty')}
-                        subtitle={isLoading ? undefined : t('people.emptyHint')}
+                        title={t(isLoading ? 'sharing.loading' : 'sharing.people.empty')}
+                        subtitle={isLoading ? undefined : t('sharing.people.emptyHint')}
                     >
                         {isLoading && (
                             <ActivityIndicator

@@ -12,7 +12,7 @@ import { useShowToast } from '@/hooks/ui/useShowToast';
 import { useAppServices } from '@/hooks/useAppServices';
 
 export function InviteCodeCard({ code }: { code: string }) {
-    const { t } = useTranslation(undefined, { keyPrefix: 'sharing.code' });
+    const { t } = useTranslation();
     const styles = useStyles();
     const { copyText, shareText } = useAppServices().platform.documentExchange;
     const runAction = useRunAction();
@@ -20,7 +20,7 @@ export function InviteCodeCard({ code }: { code: string }) {
 
     async function copyCode() {
         await copyText(code);
-        showToast({ text: t('copied') });
+        showToast({ text: t('sharing.code.copied') });
     }
 
     return (
@@ -31,7 +31,7 @@ export function InviteCodeCard({ code }: { code: string }) {
                     weight="medium"
                     tone="accentText"
                 >
-                    {t('title')}
+                    {t('sharing.code.title')}
                 </Text>
                 <Text
                     selectable
@@ -47,21 +47,23 @@ export function InviteCodeCard({ code }: { code: string }) {
                 tone="textMuted"
                 style={styles.hint}
             >
-                {t('hint')}
+                {t('sharing.code.hint')}
             </Text>
             <ButtonRow>
                 <Button
                     variant="secondary"
                     icon="copy"
-                    label={t('copy')}
+                    label={t('sharing.code.copy')}
                     onPress={() => runAction('Copying the invite code', copyCode)}
                 />
                 {shareText && (
                     <Button
                         variant="secondary"
                         icon="share"
-                        label={t('share')}
-                        onPress={() => runAction('Sharing the invite code', () => shareText(t('message', { code })))}
+                        label={t('sharing.code.share')}
+                        onPress={() =>
+                            runAction('Sharing the invite code', () => shareText(t('sharing.code.message', { code })))
+                        }
                     />
                 )}
             </ButtonRow>

@@ -11,7 +11,7 @@ import { useAppServices } from '@/hooks/useAppServices';
 import { inviteCodeSchema } from '@protocol/sharing';
 
 export function InviteRow() {
-    const { t } = useTranslation(undefined, { keyPrefix: 'sharing.invite' });
+    const { t } = useTranslation();
     const { colors } = useTheme();
     const { sharing } = useAppServices();
     const showToast = useShowToast();
@@ -20,7 +20,7 @@ export function InviteRow() {
     async function invitePeer(inviteCode: string) {
         const { status, displayName } = await sharing.invitePeer(inviteCode);
         setIsOpen(false);
-        showToast({ text: t(status, { name: displayName }) });
+        showToast({ text: t(`sharing.invite.${status}`, { name: displayName }) });
     }
 
     return (
@@ -29,27 +29,27 @@ export function InviteRow() {
                 icon="user-plus"
                 iconColor={colors.accent}
                 tone="accentText"
-                title={t('title')}
+                title={t('sharing.invite.title')}
                 hasChevron={false}
                 onPress={() => setIsOpen(true)}
             />
             {isOpen && (
                 <Sheet
-                    title={t('title')}
+                    title={t('sharing.invite.title')}
                     onClose={() => setIsOpen(false)}
                 >
-                    <Text tone="textMuted">{t('message')}</Text>
+                    <Text tone="textMuted">{t('sharing.invite.message')}</Text>
                     <SingleFieldForm
                         field={{
-                            label: t('label'),
+                            label: t('sharing.invite.label'),
                             icon: 'hash',
                             autoCapitalize: 'characters',
                             autoComplete: 'off',
                             returnKeyType: 'send'
                         }}
                         schema={inviteCodeSchema}
-                        invalidMessage={t('invalid')}
-                        submitLabel={t('submit')}
+                        invalidMessage={t('sharing.invite.invalid')}
+                        submitLabel={t('sharing.invite.submit')}
                         onSubmit={invitePeer}
                     />
                 </Sheet>

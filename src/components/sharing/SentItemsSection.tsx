@@ -12,7 +12,7 @@ import { ShareSheet } from './ShareControls';
 import { ShareListCard } from './ShareListCard';
 
 export function SentItemsSection() {
-    const { t } = useTranslation(undefined, { keyPrefix: 'sharing.items' });
+    const { t } = useTranslation();
     const items = useDatabaseQuery({ queryKey: ['sharedItems'], tables: sharedItemTables, query: listSharedItems });
     const [openItem, setOpenItem] = useState<SharedItem | null>(null);
     if (!items) {
@@ -20,19 +20,21 @@ export function SentItemsSection() {
     }
 
     function formatSubtitle({ peerNames, isPending, isRejected }: SharedItem) {
-        return isRejected ? t('rejected') : t(isPending ? 'pending' : 'peers', { names: peerNames.join(', ') });
+        return isRejected
+            ? t('sharing.items.rejected')
+            : t(isPending ? 'sharing.items.pending' : 'sharing.items.peers', { names: peerNames.join(', ') });
     }
 
     const entries = items.map((item) => ({
         id: item.itemId,
         itemType: item.itemType,
-        title: item.title ?? t(item.itemType),
+        title: item.title ?? t(`sharing.items.${item.itemType}`),
         subtitle: formatSubtitle(item),
         onPress: () => setOpenItem(item)
     }));
     return (
         <>
-            <SectionTitle title={t('title')} />
+            <SectionTitle title={t('sharing.items.title')} />
             {entries.length > 0 ? (
                 <ShareListCard entries={entries} />
             ) : (
@@ -40,8 +42,8 @@ export function SentItemsSection() {
                     <ListRow
                         icon="share-2"
                         iconColor={palette.slate}
-                        title={t('empty')}
-                        subtitle={t('emptyHint')}
+                        title={t('sharing.items.empty')}
+                        subtitle={t('sharing.items.emptyHint')}
                     />
                 </RowCard>
             )}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { ShowMoreRow } from '@/components/ui/ShowMoreRow';
 import { palette } from '@/constants/palette';
 import type { SharedItemType } from '@protocol/sharing';
 
@@ -22,7 +22,6 @@ export interface ShareListEntry {
 }
 
 export function ShareListCard({ entries }: { entries: ShareListEntry[] }) {
-    const { t } = useTranslation();
     const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
     return (
         <RowCard>
@@ -33,14 +32,7 @@ export function ShareListCard({ entries }: { entries: ShareListEntry[] }) {
                     {...rowProps}
                 />
             ))}
-            {entries.length > visibleCount && (
-                <ListRow
-                    tone="accentText"
-                    title={t('common.showMore')}
-                    hasChevron={false}
-                    onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-                />
-            )}
+            {entries.length > visibleCount && <ShowMoreRow onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
         </RowCard>
     );
 }

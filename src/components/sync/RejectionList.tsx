@@ -22,7 +22,7 @@ function findRecordLabel(data: RecordData | null, today: Day): string | undefine
 }
 
 export function RejectionList() {
-    const { t } = useTranslation(undefined, { keyPrefix: 'sync.rejections' });
+    const { t } = useTranslation();
     const today = useToday();
     const { records = [], files = [] } =
         useDatabaseQuery({
@@ -32,26 +32,29 @@ export function RejectionList() {
         }) ?? {};
     const rows = [
         ...records.map(({ id, data, rejection }) => ({ key: id, rejection, title: findRecordLabel(data, today) })),
-        ...files.map((file) => ({ ...file, title: t(file.key.endsWith('.jpg') ? 'photo' : 'handwriting') }))
+        ...files.map((file) => ({
+            ...file,
+            title: t(file.key.endsWith('.jpg') ? 'sync.rejections.photo' : 'sync.rejections.handwriting')
+        }))
     ];
     if (rows.length === 0) {
         return null;
     }
     return (
         <>
-            <SectionTitle title={t('title')} />
+            <SectionTitle title={t('sync.rejections.title')} />
             {Object.entries(groupBy(rows, 'rejection')).map(([code, rowsWithCode]) => (
                 <Fragment key={code}>
                     <Notice
                         isError
-                        text={t(code === 'too_large' || code === 'storage_full' ? code : 'other')}
+                        text={t(`sync.rejections.${code === 'too_large' || code === 'storage_full' ? code : 'other'}`)}
                     />
                     <RowCard>
                         {rowsWithCode.map(({ key, title }) => (
                             <ListRow
                                 key={key}
                                 icon="cloud-off"
-                                title={title ?? t('item')}
+                                title={title ?? t('sync.rejections.item')}
                             />
                         ))}
                     </RowCard>

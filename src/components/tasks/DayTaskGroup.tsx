@@ -37,12 +37,10 @@ export function DayTaskGroup({ day, group, categoryId }: DayTaskGroupProps) {
                 )
             }
         >
-            {group.tasks.length > 0 && (
-                <SortableTaskList
-                    key={day}
-                    tasks={group.tasks}
-                />
-            )}
+            <SortableTaskList
+                key={day}
+                tasks={group.tasks}
+            />
             {group.dueItems.map((item) => (
                 <DueItemRow
                     key={item.key}

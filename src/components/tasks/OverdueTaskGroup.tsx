@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
+import { ShowMoreRow } from '@/components/ui/ShowMoreRow';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { findRelativeDayName, formatDate } from '@/domain/dates/dateLabels';
@@ -57,15 +57,7 @@ export function OverdueTaskGroup({ group: { tasks, dueItems }, categoryId, onLoa
                     item={item}
                 />
             ))}
-            {onLoadMore && (
-                <ListRow
-                    icon="chevron-down"
-                    title={t('common.showMore')}
-                    tone="accentText"
-                    hasChevron={false}
-                    onPress={onLoadMore}
-                />
-            )}
+            {onLoadMore && <ShowMoreRow onPress={onLoadMore} />}
         </TaskGroupFrame>
     );
 }

@@ -20,6 +20,14 @@ export function SortableTaskList({ tasks }: { tasks: Task[] }) {
         }
     }
 
+    if (tasks.length < 2) {
+        return tasks.map((task) => (
+            <SwipeableTaskRow
+                key={task.id}
+                task={task}
+            />
+        ));
+    }
     return (
         <SortableRows
             items={tasks}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from '@/components/ui/Card';
+import { ListColumn } from '@/components/ui/ListColumn';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/layout';
 import type { ThemeColorName } from '@/constants/theme';
@@ -17,7 +18,7 @@ interface TaskGroupFrameProps {
 
 export function TaskGroupFrame({ title, subtitle, tone, accessory, children }: TaskGroupFrameProps) {
     return (
-        <View
+        <ListColumn
             role="group"
             aria-label={title}
             style={styles.group}
@@ -43,18 +44,12 @@ export function TaskGroupFrame({ title, subtitle, tone, accessory, children }: T
                 {accessory}
             </View>
             <RowCard>{children}</RowCard>
-        </View>
+        </ListColumn>
     );
 }
 
 const styles = StyleSheet.create({
-    group: {
-        width: '100%',
-        maxWidth: sizes.maxListWidth,
-        alignSelf: 'center',
-        paddingHorizontal: spacing.gutter,
-        paddingBottom: 6
-    },
+    group: { gap: 0, paddingBottom: 6 },
     heading: {
         minHeight: sizes.touchTarget,
         flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '@/constants/layout';
@@ -15,7 +15,7 @@ interface InlineAddRowProps {
     onAdd: (title: string) => Promise<boolean>;
 }
 
-/** Adds an item on Return and keeps the focus for the next one. Leaving the field adds what it holds. */
+/** Adds an item on Return and keeps the focus for the next one. Leaving adds what the field holds. */
 export function InlineAddRow({ label, onAdd }: InlineAddRowProps) {
     const [text, setText] = useState('');
     const title = text.trim();
@@ -30,6 +30,10 @@ export function InlineAddRow({ label, onAdd }: InlineAddRowProps) {
             setText(title);
         }
     }
+
+    // Going back unmounts a focused input without a blur event.
+    const submitOnUnmount = useEffectEvent(submitTitle);
+    useEffect(() => () => void submitOnUnmount(), []);
 
     return (
         <Row>

@@ -1,13 +1,18 @@
 import type { PropsWithChildren } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
 
 import { RowCard } from './Card';
 
-/** Centres one item of a virtualized list in the column that `ScrollContent` uses. */
-export function ListColumn({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
-    return <View style={[styles.column, style]}>{children}</View>;
+/** Centres a list item or a bar of controls in the column that `ScrollContent` uses. */
+export function ListColumn({ style, ...props }: ViewProps) {
+    return (
+        <View
+            style={[styles.column, style]}
+            {...props}
+        />
+    );
 }
 
 /** One row of a virtualized list, drawn so that consecutive rows look like a single `RowCard`. */

@@ -1,25 +1,15 @@
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '@/constants/layout';
-
 import { SectionTitle } from './SectionTitle';
 import { TextButton } from './TextButton';
 
-/** A `SectionTitle` that ends in a text button, at the height of a plain one. */
+/** A `SectionTitle` that ends in a text button. */
 export function SectionAction({ title, label, onPress }: { title: string; label: string; onPress: () => void }) {
     return (
-        <View style={styles.title}>
-            <SectionTitle title={title}>
-                <TextButton
-                    variant="secondary"
-                    label={label}
-                    onPress={onPress}
-                />
-            </SectionTitle>
-        </View>
+        <SectionTitle title={title}>
+            <TextButton
+                variant="secondary"
+                label={label}
+                onPress={onPress}
+            />
+        </SectionTitle>
     );
 }
-
-const styles = StyleSheet.create({
-    title: { marginVertical: -spacing.gap }
-});

@@ -15,7 +15,7 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, detail, children }: SectionTitleProps) {
     return (
-        <View style={styles.line}>
+        <View style={[styles.line, children ? styles.withControl : null]}>
             <Text
                 role="heading"
                 variant="secondary"
@@ -46,5 +46,7 @@ const styles = StyleSheet.create({
         paddingTop: 6,
         paddingHorizontal: spacing.tight
     },
+    // The control's touch target already spaces the line from its neighbours.
+    withControl: { marginVertical: -spacing.gap },
     title: { flex: 1 }
 });

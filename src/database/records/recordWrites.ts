@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
+import { pickChangedFields } from '@/domain/records/pickChangedFields';
 import { pickUnknownFields } from '@/domain/sync/pickUnknownFields';
 import { MAX_WRITE_IDS } from '@protocol/sync';
 
@@ -7,8 +8,8 @@ import type { Transaction } from '../Database';
 
 import { findRecords, findSyncStates } from './recordReads';
 import { type StoredRecord, storeRecords } from './storeRecords';
-import { buildInitialSyncState, type SyncState } from './syncStateTable';
 import { type RecordOf, type RecordType, syncedTables } from './syncedTables';
+import { buildInitialSyncState, type SyncState } from './syncStateTable';
 
 export function appendLocalWrite(transaction: Transaction, syncState: SyncState, deleted: boolean): SyncState {
     return {
@@ -86,4 +87,16 @@ export async function insertDerivedRecords<Type extends RecordType>(
         .filter((record) => !syncStates.has(record.id))
         .map((record) => ({ record, syncState: { ...buildInitialSyncState(type, record.id), writeIds: [record.id] } }));
     await storeRecords(transaction, type, storedRecords);
+}
+
+/** Saves a form. A stored record takes only the fields that the user changed, which keeps another device's edits. */
+export function saveFormValues<Type extends RecordType>(
+    transaction: Transaction,
+    type: Type,
+    values: RecordOf<Type>,
+    initialValues: RecordOf<Type>
+): Promise<void> {
+    return writeRecords(transaction, type, [values.id], (_id, before) =>
+        before ? { ...before, ...pickChangedFields(values, initialValues) } : values
+    );
 }

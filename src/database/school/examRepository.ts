@@ -1,7 +1,9 @@
 import { and, between, desc, eq, getTableColumns, gte, inArray, lt, notInArray, or, type SQL } from 'drizzle-orm';
+import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
+import { saveFormValues } from '@/database/records/recordWrites';
 import type { DayRange } from '@/domain/dates/days';
 import { getCountdownDay } from '@/domain/school/exams';
 import type { Day } from '@/schemas/fields';
@@ -69,14 +71,14 @@ export async function listPastExams(orm: Orm, today: Day, limit: number): Promis
     return attachPapers(orm, exams);
 }
 
-/** Saves the exam and its papers, and deletes those of `previousPaperIds` that it no longer has. */
+/** Saves what differs from `initialExam`, the copy that the editor opened with, and deletes the removed papers. */
 export async function saveExam(
     transaction: Transaction,
     { papers, ...exam }: ExamWithPapers,
-    previousPaperIds: string[] = []
+    initialExam: ExamWithPapers = { ...exam, papers: [] }
 ): Promise<void> {
-    const removedPaperIds = previousPaperIds.filter((id) => !papers.some((paper) => paper.id === id));
-    await saveRecords(transaction, 'exam', [exam]);
+    const removedPaperIds = differenceBy(initialExam.papers, papers, 'id').map(({ id }) => id);
+    await saveFormValues(transaction, 'exam', exam, initialExam);
     await saveRecords(transaction, 'examPaper', papers);
     await deleteRecords(transaction, 'examPaper', removedPaperIds);
 }

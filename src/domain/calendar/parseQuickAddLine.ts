@@ -1,4 +1,5 @@
-import { en, type ParsedComponents, type ParsedResult } from 'chrono-node';
+import type { ParsedComponents, ParsedResult } from 'chrono-node';
+import { casual, GB } from 'chrono-node/en';
 
 import { DAY_FORMAT } from '@/domain/dates/days';
 import { dayjs } from '@/lib/dayjs';
@@ -83,7 +84,7 @@ function getSpan({ index, text }: ParsedResult, line: string): TextSpan {
 
 /** Splits a line such as "Dentist tomorrow 3pm" into a title, a timing and the spans that gave the timing. */
 export function parseQuickAddLine(line: string, { today, isMonthFirst }: ParseOptions) {
-    const parser = isMonthFirst ? en.casual : en.GB;
+    const parser = isMonthFirst ? casual : GB;
     const results = parser
         .parse(maskOrdinaryNouns(line), dayjs(today).toDate(), { forwardDate: true })
         .filter((result) => isIntendedDate(result, line));

@@ -8,6 +8,8 @@ export interface QuickAddEntry {
     endDay?: Day;
     endTime?: Time;
     categoryId?: string;
+    /** Applies to an event. */
+    calendarId?: string;
 }
 
 /** Connects Quick add to one kind of item. */

@@ -13,7 +13,8 @@ export function useEventQuickAdd(): QuickAddTarget {
     const { defaultCalendarId } = useTargetCalendars();
     const addEvent = useAddEvent();
     return {
-        addEntry: (entry) => addEvent(buildNewEventDraft(entry, clockStore.getState()), defaultCalendarId),
+        addEntry: (entry) =>
+            addEvent(buildNewEventDraft(entry, clockStore.getState()), entry.calendarId ?? defaultCalendarId),
         openEditor: (entry) => navigation.navigate('NewEvent', entry)
     };
 }

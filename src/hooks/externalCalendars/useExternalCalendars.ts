@@ -10,11 +10,11 @@ import {
 } from '@/database/externalCalendars/externalTables';
 import { listExternalWrites } from '@/database/externalCalendars/externalWriteRepository';
 import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
+import { formatCalendarName } from '@/domain/externalCalendars/formatCalendarName';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { useTimeZone } from '@/hooks/useClock';
-import { i18n } from '@/lib/i18n';
 import {
     type DisplayedEvent,
     type ExternalEventReference,
@@ -27,11 +27,6 @@ export function useExternalCalendars(): ExternalCalendar[] | undefined {
         tables: [externalCalendarTable],
         query: listExternalCalendars
     });
-}
-
-/** "Google · Work" or "iCloud · Home". */
-export function formatCalendarName({ source, accountName, title }: ExternalCalendar): string {
-    return `${source === 'google' ? i18n.t('externalCalendars.google.title') : accountName} · ${title}`;
 }
 
 /** The calendars that can take a new event, the app's own first. */

@@ -5,6 +5,7 @@ export const common = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
+    copied: 'Copied',
     delete: 'Delete',
     done: 'Done',
     reorder: 'Reorder {{name}}',

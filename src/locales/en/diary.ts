@@ -12,6 +12,8 @@ export const diary = {
     onThisDay: 'On this day',
     yearsAgo_one: '{{count}} year ago',
     yearsAgo_other: '{{count}} years ago',
+    moodMonth_one: '{{month}}, {{count}} day with a mood',
+    moodMonth_other: '{{month}}, {{count}} days with a mood',
     noMoods: 'Choose a mood in an entry and its day fills in here.',
     empty: {
         title: 'Your story starts here',

@@ -20,7 +20,6 @@ export const events = {
     duplicate: 'Duplicate',
     shareAsText: 'Share as text',
     copyAsText: 'Copy as text',
-    copied: 'Copied',
     scopes: {
         editTitle: 'Save changes to',
         deleteTitle: 'Delete',

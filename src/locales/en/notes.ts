@@ -25,7 +25,6 @@ export const notes = {
         edit: 'Edit text'
     },
     moved: 'Note moved',
-    copied: 'Text copied',
     fields: {
         title: 'Title',
         body: 'Note text',

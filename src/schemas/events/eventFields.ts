@@ -57,6 +57,7 @@ export const eventPrefillSchema = z.object({
     notes: notes.optional().catch(undefined),
     alerts: alerts.optional().catch(undefined),
     categoryId: categoryId.optional().catch(undefined),
+    calendarId: z.string().optional().catch(undefined),
     startDay: daySchema.optional().catch(undefined),
     /** With `startDay` and no `startTime`, the event is all-day. */
     startTime: timeSchema.optional().catch(undefined),

@@ -16,6 +16,9 @@ export type WorkoutKind = (typeof workoutKinds)[number];
 export const logSources = ['manual', 'health'] as const;
 export type LogSource = (typeof logSources)[number];
 
+export const MAX_SYSTOLIC = 260;
+export const MAX_DIASTOLIC = 200;
+
 type Quantity = 'weight' | 'systolic' | 'diastolic' | 'pulse' | 'steps' | 'minutes';
 
 function createRangeSchema(quantity: Quantity, minimum: number, maximum: number) {
@@ -44,8 +47,8 @@ const weightSchema = commonSchema.extend({
 const bloodPressureSchema = commonSchema
     .extend({
         type: z.literal('bloodPressure'),
-        systolic: createRangeSchema('systolic', 50, 260).int(),
-        diastolic: createRangeSchema('diastolic', 30, 200).int(),
+        systolic: createRangeSchema('systolic', 50, MAX_SYSTOLIC).int(),
+        diastolic: createRangeSchema('diastolic', 30, MAX_DIASTOLIC).int(),
         pulse: createRangeSchema('pulse', 20, 250).int().nullable()
     })
     .superRefine(({ systolic, diastolic }, context) => {

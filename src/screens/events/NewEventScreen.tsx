@@ -11,16 +11,17 @@ import { type EventPrefill, eventPrefillSchema } from '@/schemas/events/eventFie
 export function NewEventScreen({ route }: StaticScreenProps<EventPrefill | undefined>) {
     const { t } = useTranslation();
     const { clockStore } = useAppServices();
-    const { isLoaded, defaultCalendarId } = useTargetCalendars();
+    const { isLoaded, options, defaultCalendarId } = useTargetCalendars();
     const addEvent = useAddEvent();
+    const prefill = eventPrefillSchema.parse(route.params ?? {});
     if (!isLoaded) {
         return null;
     }
     return (
         <EventEditor
             title={t('events.new')}
-            initialDraft={buildNewEventDraft(eventPrefillSchema.parse(route.params ?? {}), clockStore.getState())}
-            initialCalendarId={defaultCalendarId}
+            initialDraft={buildNewEventDraft(prefill, clockStore.getState())}
+            initialCalendarId={options.find(({ value }) => value === prefill.calendarId)?.value ?? defaultCalendarId}
             initialPeerIds={[]}
             onSave={({ draft, calendarId, peerIds }) => addEvent(draft, calendarId, peerIds)}
         />

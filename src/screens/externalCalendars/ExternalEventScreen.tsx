@@ -9,7 +9,8 @@ import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { formatCalendarName, useExternalEvent } from '@/hooks/externalCalendars/useExternalCalendars';
+import { formatCalendarName } from '@/domain/externalCalendars/formatCalendarName';
+import { useExternalEvent } from '@/hooks/externalCalendars/useExternalCalendars';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { useCategory } from '@/hooks/settings/useCategories';
 import { useLeaveWhenRemoved } from '@/hooks/ui/useLeaveWhenRemoved';
@@ -17,12 +18,12 @@ import { useRequestConfirmation } from '@/hooks/ui/useRequestConfirmation';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useTimeZone } from '@/hooks/useClock';
 import type { SeriesScope } from '@/schemas/events/event';
-import { deleteExternalEvent } from '@/services/externalCalendars/externalEventWrites';
 import {
     buildExternalDraft,
     type ExternalEventReference,
     isEventEditable
 } from '@/services/externalCalendars/externalEvents';
+import { deleteExternalEvent } from '@/services/externalCalendars/externalEventWrites';
 
 export function ExternalEventScreen({ route: { params } }: StaticScreenProps<ExternalEventReference>) {
     const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { UnlockFooter } from '@/components/premium/ScreenFooter';
 import { SwatchPicker } from '@/components/premium/SwatchPicker';
 import { ThemePreview } from '@/components/premium/ThemePreview';
+import { UnlockFooter } from '@/components/premium/UnlockFooter';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StackScreen } from '@/components/ui/StackScreen';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { UnlockFooter } from '@/components/premium/ScreenFooter';
 import { SwatchPicker } from '@/components/premium/SwatchPicker';
+import { UnlockFooter } from '@/components/premium/UnlockFooter';
 import { WidgetPreviews } from '@/components/premium/WidgetPreviews';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
 import { RemindersPane } from '@/components/reminders/RemindersPane';
@@ -9,10 +8,10 @@ import { SearchButton } from '@/components/search/SearchButton';
 import { CategoryChips } from '@/components/settings/CategoryChips';
 import { DayTaskGroup } from '@/components/tasks/DayTaskGroup';
 import { OverdueTaskGroup } from '@/components/tasks/OverdueTaskGroup';
-import { KeyboardAwareListScroller } from '@/components/ui/KeyboardAwareListScroller';
+import { ListColumn } from '@/components/ui/ListColumn';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SplitView } from '@/components/ui/SplitView';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { sizes, spacing } from '@/constants/layout';
 import { useCategory } from '@/hooks/settings/useCategories';
 import { useTaskGroups } from '@/hooks/tasks/useTasks';
 import { useToday } from '@/hooks/useClock';
@@ -32,15 +31,15 @@ export function TasksScreen() {
                 actions={<SearchButton />}
                 addButton={{ label: t('tasks.new'), onPress: () => setIsQuickAddOpen(true) }}
             >
-                <View style={styles.filter}>
+                <ListColumn style={styles.filter}>
                     <CategoryChips
                         kind="task"
                         noneLabel={t('common.all')}
                         value={categoryId ?? null}
                         onChange={setSelectedCategoryId}
                     />
-                </View>
-                <FlashList
+                </ListColumn>
+                <ScreenList
                     data={groups}
                     keyExtractor={(group) => group.day ?? 'overdue'}
                     renderItem={({ item: group }) =>
@@ -59,9 +58,6 @@ export function TasksScreen() {
                         )
                     }
                     onEndReached={loadMoreUpcoming}
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    renderScrollComponent={KeyboardAwareListScroller}
-                    contentContainerStyle={styles.list}
                 />
                 {isQuickAddOpen && (
                     <QuickAddSheet
@@ -75,13 +71,4 @@ export function TasksScreen() {
     );
 }
 
-const styles = StyleSheet.create({
-    filter: {
-        width: '100%',
-        maxWidth: sizes.maxListWidth,
-        alignSelf: 'center',
-        paddingHorizontal: spacing.gutter,
-        paddingVertical: 2
-    },
-    list: { paddingBottom: sizes.addButtonClearance }
-});
+const styles = StyleSheet.create({ filter: { paddingTop: 2, paddingBottom: 0 } });

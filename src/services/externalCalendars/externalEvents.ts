@@ -14,10 +14,11 @@ import { listExternalWrites } from '@/database/externalCalendars/externalWriteRe
 import { addDays, type DayRange, doRangesOverlap } from '@/domain/dates/days';
 import { getEventPosition } from '@/domain/events/getEventPosition';
 import { buildDetailsAt } from '@/domain/events/recurrence/occurrences';
-import { getEventKey } from '@/domain/externalCalendars/ExternalEvent';
 import { applyPendingWrite, type CachedEvent } from '@/domain/externalCalendars/applyPendingWrite';
+import { getEventKey } from '@/domain/externalCalendars/ExternalEvent';
 import { removeDuplicateEvents } from '@/domain/externalCalendars/removeDuplicateEvents';
 import { i18n } from '@/lib/i18n';
+import { joinDetails } from '@/lib/joinDetails';
 import type { EventDraft } from '@/schemas/events/event';
 import { daySchema } from '@/schemas/fields';
 import type { CalendarItemProvider } from '@/services/calendar/CalendarItemProvider';
@@ -129,7 +130,7 @@ export const externalEventProvider: CalendarItemProvider = {
                 key: path,
                 path,
                 title: event.title,
-                subtitle: [event.location, origin].filter(Boolean).join(' · '),
+                subtitle: joinDetails(event.location, origin),
                 color: category?.color ?? calendar.color,
                 tag: category?.name ?? null,
                 categoryName: category?.name ?? null,

@@ -1,6 +1,6 @@
 import type { Database, Transaction } from '@/database/Database';
 import { findRecord, findSyncStates } from '@/database/records/recordReads';
-import { deleteRecords, saveRecords, updateRecord } from '@/database/records/recordWrites';
+import { deleteRecords, saveFormValues, saveRecords, updateRecord } from '@/database/records/recordWrites';
 import { revertChanges } from '@/database/records/revertChanges';
 import { taskTable } from '@/database/tasks/taskTable';
 import { getDefaultCategoryId } from '@/domain/settings/defaultCategories';
@@ -124,4 +124,26 @@ it('does not bring a deleted default category back on the next start', async () 
     const database = await openTestDatabase({}, platform);
 
     expect(await database.runQuery((orm) => findRecord(orm, 'category', categoryId))).toBeNull();
+});
+
+describe('saving a form', () => {
+    const saveNote = (transaction: Transaction) =>
+        saveFormValues(transaction, 'task', { ...task, note: 'By card' }, task);
+
+    it('keeps a field that changed elsewhere while the form was open', async () => {
+        const database = await openTestDatabase({ task: [task] });
+        await database.runTransaction(renameTask);
+
+        await database.runTransaction(saveNote);
+
+        expect(await readTask(database)).toMatchObject({ title: 'Pay deposit', note: 'By card' });
+    });
+
+    it('stores the whole record if none exists', async () => {
+        const database = await openTestDatabase();
+
+        await database.runTransaction(saveNote);
+
+        expect(await readTask(database)).toMatchObject({ title: 'Pay rent', note: 'By card' });
+    });
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
+import { ListColumn } from '@/components/ui/ListColumn';
 import { Pager } from '@/components/ui/Pager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { sizes, spacing } from '@/constants/layout';
 import { daySequence } from '@/domain/calendar/calendarPeriods';
 import type { Day } from '@/schemas/fields';
 
@@ -33,14 +33,14 @@ export function DayPager({ day, segment, onDayChange, onSegmentChange }: DayPage
 
     return (
         <>
-            <View style={styles.segments}>
+            <ListColumn style={styles.segments}>
                 <SegmentedControl
                     label={t('calendar.day.sections')}
                     options={segments.map((value) => ({ value, label: t(`calendar.day.${value}`) }))}
                     value={segment}
                     onChange={onSegmentChange}
                 />
-            </View>
+            </ListColumn>
             {segment === 'page' ? (
                 <DayPageEditor
                     key={day}
@@ -57,12 +57,4 @@ export function DayPager({ day, segment, onDayChange, onSegmentChange }: DayPage
     );
 }
 
-const styles = StyleSheet.create({
-    segments: {
-        width: '100%',
-        maxWidth: sizes.maxListWidth,
-        alignSelf: 'center',
-        paddingHorizontal: spacing.gutter,
-        paddingBottom: 6
-    }
-});
+const styles = StyleSheet.create({ segments: { paddingBottom: 6 } });

@@ -16,6 +16,7 @@ import { useAppServices } from '@/hooks/useAppServices';
 import { useToday } from '@/hooks/useClock';
 import { type Day, titleSchema } from '@/schemas/fields';
 
+import { CalendarChip } from './CalendarChip';
 import { HighlightedLine } from './HighlightedLine';
 import { TimingChips } from './TimingChips';
 
@@ -34,11 +35,14 @@ export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormPr
     const line = useWatch({ control: form.control, name: 'line' });
     const [isPlainText, setIsPlainText] = useState(false);
     const [correction, setCorrection] = useState<TimingCorrection>({});
+    const [calendarId, setCalendarId] = useState<string>();
     const [categoryIds, setCategoryIds] = useState<Partial<Record<typeof kind, string>>>({});
 
-    const parsed = isPlainText
-        ? { title: line.trim(), timing: {}, spans: [] }
-        : parseQuickAddLine(line, { today, isMonthFirst });
+    // The first parse compiles the parser's patterns, which an empty line would add to opening the sheet.
+    const parsed =
+        isPlainText || !line
+            ? { title: line.trim(), timing: {}, spans: [] }
+            : parseQuickAddLine(line, { today, isMonthFirst });
     const timing = resolveQuickAddTiming(parsed.timing, correction, defaultDay);
     const entry: QuickAddEntry = {
         // A task has no time, so a line that names one stays whole as its title.
@@ -46,7 +50,8 @@ export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormPr
         startDay: timing.startDay,
         endDay: timing.endDay,
         ...(!timing.allDay && { startTime: timing.startTime, endTime: timing.endTime }),
-        categoryId: categoryIds[kind]
+        categoryId: categoryIds[kind],
+        calendarId
     };
 
     const addEntry = form.handleSubmit(async () => {
@@ -87,7 +92,14 @@ export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormPr
                 timing={timing}
                 onCorrect={(fields) => setCorrection({ ...correction, ...fields })}
                 onKeepAsText={parsed.spans.length > 0 ? () => setIsPlainText(true) : undefined}
-            />
+            >
+                {kind === 'event' && (
+                    <CalendarChip
+                        calendarId={calendarId}
+                        onChange={setCalendarId}
+                    />
+                )}
+            </TimingChips>
             {kind !== 'reminder' && (
                 <CategoryChips
                     kind={kind}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipFace } from '@/components/ui/Chip';
@@ -16,10 +17,12 @@ interface TimingChipsProps {
     onCorrect: (correction: TimingCorrection) => void;
     /** Set while part of the line is read as a date or time. */
     onKeepAsText: (() => void) | undefined;
+    /** Further chips. */
+    children: ReactNode;
 }
 
 /** Shows what Quick add understood. Each chip opens a picker that corrects it. */
-export function TimingChips({ kind, timing, onCorrect, onKeepAsText }: TimingChipsProps) {
+export function TimingChips({ kind, timing, onCorrect, onKeepAsText, children }: TimingChipsProps) {
     const { t } = useTranslation();
     const today = useToday();
     const formatTime = useTimeFormatter();
@@ -72,6 +75,7 @@ export function TimingChips({ kind, timing, onCorrect, onKeepAsText }: TimingChi
                     onPress={() => onCorrect({ time: null })}
                 />
             )}
+            {children}
         </ChipRow>
     );
 }

@@ -12,6 +12,7 @@ import { convertMinutesToTime } from '@/domain/dates/times';
 import { useTimeFormatter } from '@/hooks/settings/useTimeFormatter';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getTint } from '@/lib/colors';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { POINTS_PER_MINUTE } from './timelineMetrics';
 
@@ -39,7 +40,7 @@ export function TimelineItem({ block, dayWidth }: { block: TimelineBlock; dayWid
     const lineCount = Math.floor((frame.height - 4) / textVariants[variant].lineHeight);
     const formatMinute = (minute: number) => formatTime(convertMinutesToTime(minute % MINUTES_PER_DAY));
     const times = t('dates.range', { start: formatMinute(item.startMinute), end: formatMinute(item.endMinute) });
-    const detail = [times, item.subtitle].filter(Boolean).join(' · ');
+    const detail = joinDetails(times, item.subtitle);
 
     return (
         <Touchable

@@ -8,7 +8,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { deleteRecords, saveRecords } from '@/database/records/recordWrites';
+import { deleteRecords, saveFormValues } from '@/database/records/recordWrites';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { useScreenForm } from '@/hooks/ui/useScreenForm';
 import { type Anniversary, anniversarySchema } from '@/schemas/log/anniversary';
@@ -19,7 +19,7 @@ export function AnniversaryEditor({ anniversary, isNew = false }: { anniversary:
     const { form, submitForm, leaveScreen } = useScreenForm({
         schema: anniversarySchema,
         initialValues: anniversary,
-        onSave: (values) => runWrite((transaction) => saveRecords(transaction, 'anniversary', [values]))
+        onSave: (values) => runWrite((transaction) => saveFormValues(transaction, 'anniversary', values, anniversary))
     });
     const { control } = form;
     const { field: yearlyField } = useController({ control, name: 'yearly' });

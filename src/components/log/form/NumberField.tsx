@@ -11,14 +11,16 @@ import { type NumberFieldName, numberFieldNames } from '@/domain/log/LogTypeRule
 import type { LogFieldsProps } from './LogFieldsProps';
 import { ValueBox } from './ValueBox';
 
-interface NumberFieldProps extends LogFieldsProps {
+interface NumberFieldProps extends Pick<LogFieldsProps, 'control' | 'onSubmit'> {
     name: NumberFieldName;
     label: string;
     isDecimal?: boolean;
     autoFocus?: boolean;
+    /** Typing a larger value calls `onSubmit`, because another digit would exceed the range. */
+    submitsAbove?: number;
 }
 
-export function NumberField({ control, onSubmit, name, label, isDecimal, autoFocus }: NumberFieldProps) {
+export function NumberField({ control, onSubmit, name, label, isDecimal, autoFocus, submitsAbove }: NumberFieldProps) {
     const { t } = useTranslation();
     const [isFocused, setIsFocused] = useState(false);
     // One field can correct the error of another, as systolic does for diastolic.
@@ -26,6 +28,13 @@ export function NumberField({ control, onSubmit, name, label, isDecimal, autoFoc
         field: { ref, value, onChange },
         fieldState
     } = useController({ control, name, rules: { deps: [...numberFieldNames] } });
+
+    function changeText(text: string) {
+        onChange(text);
+        if (submitsAbove && Number(text) > submitsAbove) {
+            onSubmit();
+        }
+    }
 
     return (
         <View style={styles.field}>
@@ -44,7 +53,7 @@ export function NumberField({ control, onSubmit, name, label, isDecimal, autoFoc
                     inputMode={isDecimal ? 'decimal' : 'numeric'}
                     maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                     value={value}
-                    onChangeText={onChange}
+                    onChangeText={changeText}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
                     onSubmitEditing={onSubmit}

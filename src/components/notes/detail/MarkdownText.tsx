@@ -1,17 +1,14 @@
-import { Linking, Text as NativeText, Platform } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
 
 import { Text, type TextProps } from '@/components/ui/Text';
 import { fontFamilies } from '@/constants/typography';
 import type { MarkdownSpan } from '@/domain/notes/parseMarkdown';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-import { logError } from '@/lib/logError';
-
-function openUrl(url: string) {
-    Linking.openURL(url).catch((error) => logError('Opening a link', error));
-}
+import { useOpenUrl } from '@/hooks/ui/useOpenUrl';
 
 export function MarkdownText({ spans, ...textProps }: TextProps & { spans: MarkdownSpan[] }) {
     const styles = useStyles();
+    const openUrl = useOpenUrl();
     return (
         <Text {...textProps}>
             {spans.map(({ text, isBold, isItalic, isStruck, isCode, url }, index) => (

@@ -5,9 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useNoteActions } from '@/hooks/notes/useNoteActions';
 import { useNoteDraft } from '@/hooks/notes/useNoteDraft';
-import { useRunAction } from '@/hooks/ui/useRunAction';
-import { useShowToast } from '@/hooks/ui/useShowToast';
-import { useAppServices } from '@/hooks/useAppServices';
+import { useShareText } from '@/hooks/ui/useShareText';
 import type { NoteParams } from '@/schemas/notes/noteParams';
 
 import { NoteContent } from './NoteContent';
@@ -22,21 +20,12 @@ interface NoteDetailProps {
 
 export function NoteDetail({ params, Frame, onClose }: NoteDetailProps) {
     const { t } = useTranslation();
-    const { shareText, copyText } = useAppServices().platform.documentExchange;
-    const runAction = useRunAction();
-    const showToast = useShowToast();
+    const { canShare, shareOrCopyText } = useShareText();
     const { trashNote } = useNoteActions();
     const editor = useNoteDraft(params);
     const { draft: note, isLoaded, isStored } = editor;
     if (!isLoaded) {
         return null;
-    }
-
-    async function shareNote() {
-        await (shareText ?? copyText)(`${note.title}\n\n${note.body}`.trim());
-        if (!shareText) {
-            showToast({ text: t('notes.copied') });
-        }
     }
 
     async function handleTrash() {
@@ -54,10 +43,10 @@ export function NoteDetail({ params, Frame, onClose }: NoteDetailProps) {
                 onPress={() => editor.updateDraft({ pinned: !note.pinned })}
             />
             <IconButton
-                icon={shareText ? 'share' : 'copy'}
-                label={shareText ? t('notes.actions.share') : t('notes.actions.copy')}
+                icon={canShare ? 'share' : 'copy'}
+                label={canShare ? t('notes.actions.share') : t('notes.actions.copy')}
                 isDisabled={!isStored}
-                onPress={() => runAction(`Sharing note ${note.id}`, shareNote)}
+                onPress={() => shareOrCopyText(`${note.title}\n\n${note.body}`.trim())}
             />
             <IconButton
                 icon="trash-2"

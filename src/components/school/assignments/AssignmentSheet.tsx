@@ -7,7 +7,7 @@ import { FormDateRow } from '@/components/ui/FormPickerFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetFormButtons } from '@/components/ui/SheetFormButtons';
-import { deleteRecords, saveRecords } from '@/database/records/recordWrites';
+import { deleteRecords, saveFormValues } from '@/database/records/recordWrites';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { type Assignment, assignmentSchema } from '@/schemas/school/assignment';
 
@@ -22,7 +22,7 @@ export function AssignmentSheet({ assignment, onClose }: { assignment: Assignmen
     const isNew = assignment.title === '';
 
     const saveAssignment = handleSubmit(async (values) => {
-        if (await runWrite((transaction) => saveRecords(transaction, 'assignment', [values]))) {
+        if (await runWrite((transaction) => saveFormValues(transaction, 'assignment', values, assignment))) {
             onClose();
         }
     });

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow } from '@/components/ui/ActionRow';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { ShowMoreRow } from '@/components/ui/ShowMoreRow';
 import { Tag } from '@/components/ui/Tag';
 import { palette } from '@/constants/palette';
 import { formatShortDay } from '@/domain/dates/dateLabels';
@@ -61,11 +61,7 @@ export function AttendanceHistorySheet({ records, periods, onSelect, onClose }: 
                     </ListRow>
                 ))}
                 {records.length > visibleCount && (
-                    <ActionRow
-                        icon="chevron-down"
-                        label={t('common.showMore')}
-                        onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-                    />
+                    <ShowMoreRow onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
                 )}
             </RowCard>
         </Sheet>

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/ui/DateField';
 import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/layout';
 import { setAttendance } from '@/database/school/attendanceRepository';
 import { formatShortDay } from '@/domain/dates/dateLabels';
 import { summarizeAttendance } from '@/domain/school/attendanceRate';
@@ -59,23 +57,21 @@ export function AttendanceSection({ timetable, period, coursePeriods, records, i
 
     return (
         <>
-            <View style={styles.title}>
-                <SectionTitle title={title}>
-                    <DateField
-                        label={t('school.attendance.changeDate')}
-                        value={date}
-                        onChange={chooseDate}
+            <SectionTitle title={title}>
+                <DateField
+                    label={t('school.attendance.changeDate')}
+                    value={date}
+                    onChange={chooseDate}
+                >
+                    <Text
+                        variant="secondary"
+                        weight="medium"
+                        tone="accentText"
                     >
-                        <Text
-                            variant="secondary"
-                            weight="medium"
-                            tone="accentText"
-                        >
-                            {t('school.attendance.changeDate')}
-                        </Text>
-                    </DateField>
-                </SectionTitle>
-            </View>
+                        {t('school.attendance.changeDate')}
+                    </Text>
+                </DateField>
+            </SectionTitle>
             {listPeriodsOnDay(timetable, coursePeriods, date).length === 0 && (
                 <Notice text={t('school.attendance.noMeeting')} />
             )}
@@ -103,7 +99,3 @@ export function AttendanceSection({ timetable, period, coursePeriods, records, i
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    title: { marginVertical: -spacing.gap }
-});

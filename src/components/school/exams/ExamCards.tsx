@@ -12,6 +12,7 @@ import { formatCountdown } from '@/domain/dates/formatCountdown';
 import { countPackedItems, getCountdownDay } from '@/domain/school/exams';
 import { SCHOOL_CATEGORY_ID } from '@/domain/school/schoolCategory';
 import { useCategoryColor } from '@/hooks/settings/useCategories';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { useToday } from '@/hooks/useClock';
 import { joinDetails } from '@/lib/joinDetails';
 import type { ExamWithPapers } from '@/schemas/school/exam';
@@ -20,6 +21,7 @@ import { ExamSummary } from './ExamSummary';
 
 interface ExamCardProps {
     exam: ExamWithPapers;
+    isSelected: boolean;
     onPress: () => void;
 }
 
@@ -58,7 +60,8 @@ export function NextExamCard({ exam, onPress }: ExamCardProps) {
     );
 }
 
-export function ExamCard({ exam, onPress }: ExamCardProps) {
+export function ExamCard({ exam, isSelected, onPress }: ExamCardProps) {
+    const { colors } = useTheme();
     const today = useToday();
     const countdownDay = getCountdownDay(exam, today);
     const isPast = countdownDay < today;
@@ -66,7 +69,7 @@ export function ExamCard({ exam, onPress }: ExamCardProps) {
         <RowCard>
             <Row
                 onPress={onPress}
-                style={styles.card}
+                style={[styles.card, isSelected && { backgroundColor: colors.accentSoft }]}
             >
                 <View style={styles.texts}>
                     <Text

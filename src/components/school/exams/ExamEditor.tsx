@@ -22,11 +22,10 @@ export type ExamForm = UseFormReturn<ExamFormValues, unknown, ExamWithPapers>;
 export function ExamEditor({ exam, isNew = false }: { exam: ExamWithPapers; isNew?: boolean }) {
     const { t } = useTranslation();
     const runWrite = useDatabaseWrite();
-    const paperIds = exam.papers.map(({ id }) => id);
     const { form, submitForm, leaveScreen } = useScreenForm({
         schema: examFormSchema,
         initialValues: buildExamFormValues(exam),
-        onSave: (values) => runWrite((transaction) => saveExam(transaction, values, paperIds))
+        onSave: (values) => runWrite((transaction) => saveExam(transaction, values, exam))
     });
     const { control } = form;
     const { field: dateField } = useController({ control, name: 'date' });

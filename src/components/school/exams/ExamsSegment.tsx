@@ -65,7 +65,8 @@ export function ExamsSegment() {
                 data={exams}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item: exam, index }) => {
-                    const CardComponent = exam === upcomingExams[0] ? NextExamCard : ExamCard;
+                    // The second pane already shows an exam in full.
+                    const CardComponent = exam === upcomingExams[0] && !hasTwoPanes ? NextExamCard : ExamCard;
                     return (
                         <ListColumn>
                             {index === 0 && upcomingExams.length === 0 && (
@@ -74,10 +75,14 @@ export function ExamsSegment() {
                                     text={t('school.exams.noneUpcoming')}
                                 />
                             )}
+                            {exam === upcomingExams[0] && hasTwoPanes && (
+                                <SectionTitle title={t('school.exams.next')} />
+                            )}
                             {exam === upcomingExams[1] && <SectionTitle title={t('school.exams.later')} />}
                             {exam === pastExams[0] && <SectionTitle title={t('school.exams.past')} />}
                             <CardComponent
                                 exam={exam}
+                                isSelected={hasTwoPanes && exam === selectedExam}
                                 onPress={() => openExam(exam.id)}
                             />
                         </ListColumn>

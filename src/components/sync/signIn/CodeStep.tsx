@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { IconHeading } from '@/components/ui/IconHeading';
 import { TextButton } from '@/components/ui/TextButton';
 import { useServerAction } from '@/hooks/sync/useServerAction';
 import { SIGN_IN_CODE_LENGTH } from '@protocol/account';
 
 import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
-import { StepHeading } from './StepHeading';
 
 interface CodeStepProps {
     email: string;
@@ -42,7 +42,7 @@ export function CodeStep({ email, onSubmit, onResend, onEditEmail }: CodeStepPro
 
     return (
         <>
-            <StepHeading
+            <IconHeading
                 icon="mail"
                 title={t('sync.signIn.code.title')}
                 message={t('sync.signIn.code.message', { email })}

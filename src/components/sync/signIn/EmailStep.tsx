@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { IconHeading } from '@/components/ui/IconHeading';
 import { Notice } from '@/components/ui/Notice';
 import { emailSchema } from '@protocol/account';
 
 import { SingleFieldForm } from '../SingleFieldForm';
 
-import { StepHeading } from './StepHeading';
-
 export function EmailStep({ email, onSubmit }: { email: string; onSubmit: (email: string) => Promise<void> }) {
     const { t } = useTranslation();
     return (
         <>
-            <StepHeading
+            <IconHeading
                 icon="cloud"
                 title={t('sync.signIn.email.title')}
                 message={t('sync.signIn.email.message')}

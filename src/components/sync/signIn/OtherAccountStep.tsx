@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { IconHeading } from '@/components/ui/IconHeading';
 import { useServerAction } from '@/hooks/sync/useServerAction';
 import { useRequestConfirmation } from '@/hooks/ui/useRequestConfirmation';
 import type { LocalDataChoice } from '@/services/sync/account/AccountService';
-
-import { StepHeading } from './StepHeading';
 
 interface OtherAccountStepProps {
     email: string;
@@ -13,15 +12,15 @@ interface OtherAccountStepProps {
 }
 
 export function OtherAccountStep({ email, onChoose }: OtherAccountStepProps) {
-    const { t } = useTranslation(undefined, { keyPrefix: 'sync.signIn.otherAccount' });
+    const { t } = useTranslation();
     const requestConfirmation = useRequestConfirmation();
     const { runAction, isPending } = useServerAction(onChoose, { showsErrorToast: true });
 
     function confirmRemoval() {
         requestConfirmation({
-            title: t('confirmTitle'),
-            message: t('confirmMessage'),
-            confirmLabel: t('confirm'),
+            title: t('sync.signIn.otherAccount.confirmTitle'),
+            message: t('sync.signIn.otherAccount.confirmMessage'),
+            confirmLabel: t('sync.signIn.otherAccount.confirm'),
             isDestructive: true,
             onConfirm: () => runAction('remove')
         });
@@ -29,19 +28,19 @@ export function OtherAccountStep({ email, onChoose }: OtherAccountStepProps) {
 
     return (
         <>
-            <StepHeading
+            <IconHeading
                 icon="users"
-                title={t('title')}
-                message={t('message', { email })}
+                title={t('sync.signIn.otherAccount.title')}
+                message={t('sync.signIn.otherAccount.message', { email })}
             />
             <Button
-                label={t('add')}
+                label={t('sync.signIn.otherAccount.add')}
                 isDisabled={isPending}
                 onPress={() => runAction('add')}
             />
             <Button
                 variant="danger"
-                label={t('remove')}
+                label={t('sync.signIn.otherAccount.remove')}
                 isDisabled={isPending}
                 onPress={confirmRemoval}
             />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { IconHeading } from '@/components/ui/IconHeading';
 import { useSignInFlow } from '@/hooks/sync/useSignInFlow';
 
 import { DisplayNameForm } from '../DisplayNameForm';
@@ -7,7 +8,6 @@ import { DisplayNameForm } from '../DisplayNameForm';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { OtherAccountStep } from './OtherAccountStep';
-import { StepHeading } from './StepHeading';
 
 export function SignInSteps({ initialEmail, onSignedIn }: { initialEmail: string; onSignedIn: () => void }) {
     const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function SignInSteps({ initialEmail, onSignedIn }: { initialEmail: string
         case 'displayName':
             return (
                 <>
-                    <StepHeading
+                    <IconHeading
                         icon="user"
                         title={t('sync.signIn.name.title')}
                         message={t('sync.signIn.name.message')}

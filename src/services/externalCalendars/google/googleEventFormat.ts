@@ -1,3 +1,5 @@
+import { htmlToText, type HtmlToTextOptions } from 'html-to-text';
+import compact from 'lodash/compact';
 import { z } from 'zod';
 
 import { addDays } from '@/domain/dates/days';
@@ -20,6 +22,7 @@ export const googleEventSchema = z.looseObject({
     summary: z.string().optional(),
     description: z.string().optional(),
     location: z.string().optional(),
+    hangoutLink: z.string().optional(),
     start: googleTimeSchema,
     end: googleTimeSchema,
     recurrence: z.array(z.string()).optional(),
@@ -38,6 +41,21 @@ function readBoundary({ date, dateTime }: z.infer<typeof googleTimeSchema>): str
     return date ?? convertEpochToInstant(Date.parse(dateTime ?? ''));
 }
 
+/** Google's editor writes HTML. Other clients write plain text, in which angle brackets are not markup. */
+const HTML_TAG = /<br\s*\/?>|<\/(a|b|i|u|p|div|span|li|strong|em|html-blob)>/i;
+
+const textOptions: HtmlToTextOptions = {
+    wordwrap: false,
+    preserveNewlines: true,
+    selectors: [{ selector: 'a', options: { hideLinkHrefIfSameAsText: true } }]
+};
+
+/** Returns the description as plain text, followed by the link of the event's video call. */
+function readNotes({ description = '', hangoutLink = '' }: GoogleEvent): string {
+    const text = HTML_TAG.test(description) ? htmlToText(description, textOptions) : description;
+    return text.includes(hangoutLink) ? text : compact([text, hangoutLink]).join('\n\n');
+}
+
 export function readGoogleEvent(event: GoogleEvent): ExternalEvent {
     const allDay = Boolean(event.start.date);
     const start = readBoundary(event.start);
@@ -51,7 +69,7 @@ export function readGoogleEvent(event: GoogleEvent): ExternalEvent {
         start,
         end: allDay && end === start ? addDays(start, 1) : end,
         location: event.location ?? '',
-        notes: event.description ?? '',
+        notes: readNotes(event),
         etag: event.etag,
         isLocked: event.locked || event.eventType !== 'default'
     };

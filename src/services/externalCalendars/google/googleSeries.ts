@@ -62,6 +62,8 @@ export function buildLaterSeries(parent: GoogleEvent, operation: UpdateOperation
     return {
         ...omit(parent, assignedFields),
         ...formatGoogleFields(series, series.timeZone),
+        // `series.notes` has lost the formatting of the description.
+        description: operation.changes.notes ?? parent.description,
         id,
         recurrence: replaceRule(parent, series.repeatRule)
     };

@@ -1,6 +1,5 @@
 import type { Product } from '@/platform/billing/Billing';
 import { type Entitlement, NO_ENTITLEMENT, type Plan } from '@/schemas/premium/entitlement';
-import type { WidgetSnapshot } from '@/schemas/widgets/widgetSnapshot';
 
 const products: Product[] = [
     { plan: 'monthly', price: '£2.00' },
@@ -9,7 +8,7 @@ const products: Product[] = [
 ];
 
 /** A store whose subscriptions all expire at noon UTC on 14 February 2027. */
-function createTestBilling() {
+export function createTestBilling() {
     let entitlement = NO_ENTITLEMENT;
     return {
         listProducts: jest.fn(async () => products),
@@ -22,12 +21,5 @@ function createTestBilling() {
         }),
         restorePurchases: jest.fn(async () => entitlement),
         getEntitlement: jest.fn(async () => entitlement)
-    };
-}
-
-export function createTestPremiumPlatform() {
-    return {
-        billing: createTestBilling(),
-        widgetHost: { publishSnapshot: jest.fn<Promise<void>, [WidgetSnapshot]>(async () => undefined) }
     };
 }
