@@ -50,3 +50,13 @@ test('dragging a card in the settings sheet reorders the Log', async ({ page }) 
 
     await expect(getButton(page, /^(Weight|Blood pressure)/).first()).toContainText('Blood pressure');
 });
+
+test('a blood pressure reading is typed without touching the fields', async ({ page }) => {
+    await openApp(page, '/log');
+    await getButton(page, /^Blood pressure/).click();
+    await expect(page.getByRole('textbox', { name: 'Systolic' })).toBeFocused();
+
+    await page.keyboard.type('1288466\n');
+
+    await expect(getButton(page, /^Blood pressure/)).toContainText(/128\/84.*pulse 66/);
+});

@@ -201,6 +201,18 @@ describe('statistics', () => {
             'Health report 2026-10-17 to 2027-01-14.pdf'
         );
     });
+
+    it('opens on the metric that the user logged last', async () => {
+        await renderApp({ path: '/log' });
+        await pressButton(/^Blood pressure/);
+        await enterText('Systolic', '120');
+        await enterText('Diastolic', '80');
+        await pressButton('Save');
+
+        await pressButton(/^Statistics/);
+
+        expect(await screen.findByRole('checkbox', { name: 'Blood pressure' })).toBeChecked();
+    });
 });
 
 describe('photos', () => {

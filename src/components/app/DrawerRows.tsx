@@ -26,7 +26,7 @@ export function DrawerToggle({ label, color, isChecked, onToggle }: DrawerToggle
                 color={color}
             />
             <Text
-                numberOfLines={1}
+                numberOfLines={2}
                 style={styles.label}
             >
                 {label}

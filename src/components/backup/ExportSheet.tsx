@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { palette } from '@/constants/palette';
 import { useBackupTask } from '@/hooks/backup/useBackupTask';
 import { useAppServices } from '@/hooks/useAppServices';
+import { formatNumber } from '@/lib/numbers';
 import { exportBackup, type ExportResult } from '@/services/backup/exportBackup';
 
 import { TaskProgress } from './TaskProgress';
@@ -57,13 +58,13 @@ function ExportOutcome({ fileName, itemCount, mediaCount, missingMediaCount }: E
                     icon="check"
                     iconColor={palette.green}
                     title={t('backup.export.items')}
-                    value={itemCount.toLocaleString()}
+                    value={formatNumber(itemCount)}
                 />
                 <ListRow
                     icon="image"
                     iconColor={palette.orange}
                     title={t('backup.export.files')}
-                    value={mediaCount.toLocaleString()}
+                    value={formatNumber(mediaCount)}
                 />
             </RowCard>
             {missingMediaCount > 0 && (

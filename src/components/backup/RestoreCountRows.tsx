@@ -4,6 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { palette } from '@/constants/palette';
 import { type RestoreOutcome, restoreOutcomes } from '@/database/backup/restoreRepository';
+import { formatNumber } from '@/lib/numbers';
 import type { RestoreCounts } from '@/services/backup/restoreBackup';
 
 const outcomeIcons: Record<RestoreOutcome, { icon: IconName; iconColor: string }> = {
@@ -25,7 +26,7 @@ export function RestoreCountRows({ counts }: { counts: RestoreCounts }) {
                 key={outcome}
                 {...outcomeIcons[outcome]}
                 title={t(`backup.restore.outcomes.${outcome}`)}
-                value={counts[outcome].toLocaleString()}
+                value={formatNumber(counts[outcome])}
             />
         ));
 }

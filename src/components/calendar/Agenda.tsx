@@ -61,19 +61,20 @@ export function Agenda({ initialDay, onOpenDay }: { initialDay: Day; onOpenDay: 
                 onPress={() => onOpenDay(day)}
                 style={[styles.row, styles.heading]}
             >
-                <Text
-                    weight="medium"
-                    tone={day === today ? 'danger' : 'text'}
-                >
-                    {formatLongDay(day, today)}
-                </Text>
-                <Text
-                    variant="secondary"
-                    tone="textMuted"
-                    style={styles.relativeName}
-                >
-                    {findRelativeDayName(day, today)}
-                </Text>
+                <View style={styles.titles}>
+                    <Text
+                        weight="medium"
+                        tone={day === today ? 'danger' : 'text'}
+                    >
+                        {formatLongDay(day, today)}
+                    </Text>
+                    <Text
+                        variant="secondary"
+                        tone="textMuted"
+                    >
+                        {findRelativeDayName(day, today)}
+                    </Text>
+                </View>
                 <Icon
                     name="chevron-right"
                     size={18}
@@ -123,13 +124,12 @@ const useStyles = createThemedStyles((colors) => ({
     heading: {
         minHeight: sizes.touchTarget,
         flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignContent: 'center',
+
         alignItems: 'center',
         gap: 6,
         paddingHorizontal: 20
     },
-    relativeName: { flex: 1 },
+    titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
     card: { paddingBottom: spacing.small },
     footer: { paddingTop: spacing.small, paddingBottom: sizes.addButtonClearance }
 }));

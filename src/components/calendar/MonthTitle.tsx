@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/layout';
 import { formatMonth, formatMonthName } from '@/domain/dates/dateLabels';
 import { getYear, type Month } from '@/domain/dates/months';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import { useMeasuredSize } from '@/hooks/ui/useMeasuredSize';
 
 import { MonthPickerSheet } from './MonthPickerSheet';
@@ -25,9 +26,11 @@ interface MonthTitleProps {
 export function MonthTitle({ month, isYearOnly, onMonthChange }: MonthTitleProps) {
     const { t } = useTranslation();
     const { size, onLayout } = useMeasuredSize();
+    const { compactFontScale } = useFontScale();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const longName = formatMonthName(month);
-    const isNarrow = size !== null && size.width < longName.length * LETTER_WIDTH + YEAR_AND_CARET_WIDTH;
+    const isNarrow =
+        size !== null && size.width / compactFontScale < longName.length * LETTER_WIDTH + YEAR_AND_CARET_WIDTH;
     const monthName = isNarrow ? formatMonthName(month, 'short') : longName;
     return (
         <View onLayout={onLayout}>

@@ -85,7 +85,7 @@ function MoodDay({ day, mood, onPress }: { day: Day; mood: Mood | undefined; onP
             aria-label={compact([formatLongDay(day, today), mood && t(`diary.moods.level${mood}`)]).join(', ')}
             onPress={onPress}
         >
-            <View style={[styles.day, { backgroundColor: tint?.background ?? theme.colors.background }]}>
+            <View style={[styles.day, { backgroundColor: tint?.background ?? theme.colors.surfaceMuted }]}>
                 <Text
                     isCompact
                     variant="caption"

@@ -7,7 +7,6 @@ import type { ValuePart } from '@/domain/log/Metric';
 export function ValueText({ parts, fontSize }: { parts: ValuePart[]; fontSize: number }) {
     return (
         <Text
-            isCompact
             weight="semibold"
             style={{ fontSize, lineHeight: Math.round(fontSize * 1.3) }}
         >
@@ -17,7 +16,6 @@ export function ValueText({ parts, fontSize }: { parts: ValuePart[]; fontSize: n
                     {amount}
                     {unit && (
                         <Text
-                            isCompact
                             variant="secondary"
                             tone="textMuted"
                             style={{ lineHeight: undefined }}

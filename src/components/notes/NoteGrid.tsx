@@ -97,6 +97,7 @@ export function NoteGrid({ notes, terms, selection, folderSection, footer, onEnd
             style={styles.grid}
         >
             <ScreenList
+                keyboardDismissMode="on-drag"
                 data={buildRows(notes, columnCount, folderSection !== null)}
                 keyExtractor={(row) => (typeof row === 'string' ? row : row.map((note) => note.id).join())}
                 getItemType={(row) => (typeof row === 'string' ? row : 'tiles')}

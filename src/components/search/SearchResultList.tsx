@@ -26,6 +26,7 @@ export function SearchResultList({ terms, selectedKind, onSelectKind }: SearchRe
     const emptyState = matchedTerms.length > 0 ? 'noResults' : 'prompt';
     return (
         <ScreenList
+            keyboardDismissMode="on-drag"
             data={rows}
             keyExtractor={({ group, result }) => `${group.kind}:${result?.id}`}
             getItemType={({ result }) => (result ? 'result' : 'heading')}

@@ -53,8 +53,11 @@ const styles = StyleSheet.create({
     heading: {
         minHeight: sizes.touchTarget,
         flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
         alignItems: 'center',
+        columnGap: spacing.gutter,
         paddingHorizontal: spacing.tight
     },
-    titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 }
+    titles: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 }
 });

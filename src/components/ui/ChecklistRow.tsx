@@ -75,7 +75,7 @@ export function ChecklistRow({
                 </Text>
                 {subtitle ? (
                     <Text
-                        numberOfLines={1}
+                        numberOfLines={2}
                         variant="secondary"
                         tone="textMuted"
                     >

@@ -19,7 +19,12 @@ export function EmptyState({ action, ...headingProps }: EmptyStateProps) {
             contentContainerStyle={styles.content}
         >
             <IconHeading {...headingProps} />
-            {action && <Button {...action} />}
+            {action && (
+                <Button
+                    {...action}
+                    style={styles.action}
+                />
+            )}
         </ScrollView>
     );
 }
@@ -31,5 +36,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         padding: spacing.section,
         paddingBottom: 56
-    }
+    },
+    action: { minWidth: 140 }
 });

@@ -43,6 +43,7 @@ export function FormNumberRow<Values extends FieldValues, Output>({
                     label={label}
                     placeholder="0"
                     inputMode={inputMode}
+                    returnKeyType="done"
                     value={value}
                     onChangeText={onChange}
                     style={styles.input}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import type { ThemeColorName } from '@/constants/theme';
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -41,7 +41,7 @@ export function ListRow({
     hasChevron
 }: ListRowProps) {
     const { colors } = useTheme();
-    const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE_LIMIT;
+    const { hasLargeText } = useFontScale();
     return (
         <Row
             onPress={onPress}
@@ -61,7 +61,7 @@ export function ListRow({
                     />
                 ))}
             <View style={[styles.content, hasLargeText && styles.wrapped]}>
-                <View style={styles.texts}>
+                <View style={[styles.texts, hasLargeText && children ? styles.besideControl : null]}>
                     <Text tone={tone}>{title}</Text>
                     {subtitle ? (
                         <Text
@@ -75,7 +75,7 @@ export function ListRow({
                 {value ? (
                     <Text
                         tone="textMuted"
-                        style={styles.value}
+                        style={!hasLargeText && styles.value}
                     >
                         {value}
                     </Text>
@@ -94,7 +94,9 @@ export function ListRow({
 
 const styles = StyleSheet.create({
     content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.small },
-    wrapped: { flexWrap: 'wrap' },
+    wrapped: { flexWrap: 'wrap', paddingVertical: spacing.tight },
+    // Leaves room for a switch or a tag; a wider control wraps.
+    besideControl: { maxWidth: '76%' },
     texts: { flexGrow: 1, flexShrink: 1, minWidth: '18%', paddingVertical: spacing.small },
-    value: { flexShrink: 2, paddingVertical: spacing.small, textAlign: 'right' }
+    value: { maxWidth: '62%', paddingVertical: spacing.small, textAlign: 'right' }
 });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ interface NoticeProps {
 /** An inline message about the state of a screen or section, such as offline or read-only. */
 export function Notice({ text, isError, icon = isError ? 'alert-circle' : 'info', action }: NoticeProps) {
     const styles = useStyles();
+    const { hasLargeText } = useFontScale();
     const tone = isError ? 'danger' : 'textMuted';
     return (
         <View style={[styles.notice, isError && styles.error]}>
@@ -25,20 +27,22 @@ export function Notice({ text, isError, icon = isError ? 'alert-circle' : 'info'
                 size={16}
                 tone={tone}
             />
-            <Text
-                role={isError ? 'alert' : undefined}
-                variant="secondary"
-                tone={tone}
-                style={styles.text}
-            >
-                {text}
-            </Text>
-            {action && (
-                <TextButton
-                    {...action}
+            <View style={[styles.content, hasLargeText && styles.wrapped]}>
+                <Text
+                    role={isError ? 'alert' : undefined}
                     variant="secondary"
-                />
-            )}
+                    tone={tone}
+                    style={styles.text}
+                >
+                    {text}
+                </Text>
+                {action && (
+                    <TextButton
+                        {...action}
+                        variant="secondary"
+                    />
+                )}
+            </View>
         </View>
     );
 }
@@ -53,5 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
         backgroundColor: colors.surfaceMuted
     },
     error: { backgroundColor: colors.dangerSoft },
-    text: { flex: 1, paddingVertical: 12 }
+    content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.gap },
+    wrapped: { flexWrap: 'wrap' },
+    text: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 }
 }));

@@ -22,7 +22,7 @@ export function ScreenList<Item>(props: FlashListProps<Item>) {
         <FlashList
             // An item added at the top must come into view.
             maintainVisibleContentPosition={{ disabled: true }}
-            keyboardDismissMode="on-drag"
+
             renderScrollComponent={KeyboardAwareScroller}
             contentContainerStyle={{
                 paddingTop: spacing.tight,

@@ -41,12 +41,13 @@ export function SectionTitle({ title, detail, children }: SectionTitleProps) {
 const styles = StyleSheet.create({
     line: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
-        gap: spacing.small,
+        columnGap: spacing.small,
         paddingTop: 6,
         paddingHorizontal: spacing.tight
     },
     // The control's touch target already spaces the line from its neighbours.
     withControl: { marginVertical: -spacing.gap },
-    title: { flex: 1 }
+    title: { flexGrow: 1, flexShrink: 1 }
 });

@@ -2,7 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/layout';
+import { textVariants } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +33,7 @@ export function TextField({
     ...inputProps
 }: TextFieldProps) {
     const styles = useStyles();
+    const { fontScale } = useFontScale();
     const [isFocused, setIsFocused] = useState(false);
     const boxStyle = [styles.box, isFocused && styles.focused, errorMessage ? styles.invalid : null];
     return (
@@ -38,7 +41,7 @@ export function TextField({
             <View style={[styles.line, frame === 'box' && boxStyle]}>
                 {underlay}
                 {icon && (
-                    <View style={styles.icon}>
+                    <View style={[styles.icon, { height: textVariants.body.lineHeight * fontScale }]}>
                         <Icon
                             name={icon}
                             size={18}
@@ -76,6 +79,6 @@ const useStyles = createThemedStyles((colors) => ({
     },
     focused: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
     invalid: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
-    icon: { height: sizes.row, justifyContent: 'center' },
+    icon: { marginTop: spacing.card, justifyContent: 'center' },
     input: { flex: 1, minHeight: sizes.row, paddingVertical: spacing.card }
 }));

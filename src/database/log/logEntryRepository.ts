@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
@@ -159,4 +159,15 @@ export async function saveLogEntry(
         await deleteRecords(transaction, 'logEntry', [originalEntry.id]);
     }
     await saveRecords(transaction, 'logEntry', [entry]);
+}
+
+/** Returns the type of the latest measurement that the user entered by hand. */
+export async function findLatestMeasuredType(orm: Orm): Promise<LogType | null> {
+    const [entry] = await orm
+        .select({ type: logEntryTable.type })
+        .from(logEntryTable)
+        .where(and(eq(logEntryTable.source, 'manual'), ne(logEntryTable.type, 'photo')))
+        .orderBy(...newestFirst)
+        .limit(1);
+    return entry?.type ?? null;
 }

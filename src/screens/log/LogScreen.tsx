@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { LogCardGrid } from '@/components/log/cards/LogCardGrid';
 import { LogCardsSheet } from '@/components/log/cards/LogCardsSheet';
 import { LogEntrySheet } from '@/components/log/form/LogEntrySheet';
-import { ReportButton } from '@/components/log/statistics/ReportButton';
-import { StatisticsView } from '@/components/log/statistics/StatisticsView';
+import { StatisticsPane } from '@/components/log/statistics/StatisticsPane';
 import { ChipFace } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
-import { DetailPane } from '@/components/ui/DetailPane';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -19,7 +17,6 @@ import { formatRelativeDay } from '@/domain/dates/dateLabels';
 import { useLogCards } from '@/hooks/log/useLogCards';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
-import type { MetricType } from '@/schemas/log/logType';
 import type { LogFormRequest } from '@/services/log/logQueries';
 
 export function LogScreen() {
@@ -30,21 +27,9 @@ export function LogScreen() {
     const [selectedDay, setSelectedDay] = useState<Day | null>(null);
     const [formRequest, setFormRequest] = useState<LogFormRequest | null>(null);
     const [isCustomizing, setIsCustomizing] = useState(false);
-    const [metricType, setMetricType] = useState<MetricType>('weight');
+
     const day = selectedDay ?? today;
     const visibleTypes = cards?.filter((card) => card.visible).map((card) => card.type);
-
-    const statisticsPane = (
-        <DetailPane
-            title={t('log.types.statistics')}
-            actions={<ReportButton />}
-        >
-            <StatisticsView
-                metricType={metricType}
-                onMetricTypeChange={setMetricType}
-            />
-        </DetailPane>
-    );
 
     const actions = (
         <>
@@ -69,7 +54,7 @@ export function LogScreen() {
     );
 
     return (
-        <SplitView detail={statisticsPane}>
+        <SplitView detail={<StatisticsPane />}>
             <TabScreen
                 title={t('log.title')}
                 actions={actions}

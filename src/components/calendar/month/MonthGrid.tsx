@@ -1,16 +1,16 @@
 import chunk from 'lodash/chunk';
 import { memo, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { DAYS_PER_WEEK } from '@/constants/time';
 import { listDays } from '@/domain/dates/days';
 import { getMonthGridRange, type Month } from '@/domain/dates/months';
 import { type MonthContent, useMonthContent } from '@/hooks/calendar/useCalendarContent';
 import { useSetting } from '@/hooks/settings/useSetting';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Day } from '@/schemas/fields';
 
-import { MonthWeek } from './MonthWeek';
 import { calculateMonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
+import { MonthWeek } from './MonthWeek';
 
 const emptyContent: MonthContent = { items: [], undoneTaskCounts: {}, markersByDay: {} };
 
@@ -25,7 +25,7 @@ interface MonthGridProps {
 export const MonthGrid = memo(function MonthGrid({ month, width, height, selectedDay, onOpenDay }: MonthGridProps) {
     const weekStart = useSetting('weekStart');
     const showWeekNumbers = useSetting('showWeekNumbers');
-    const { fontScale } = useWindowDimensions();
+    const { compactFontScale } = useFontScale();
     const range = useMemo(() => getMonthGridRange(month, weekStart), [month, weekStart]);
     const weeks = useMemo(() => chunk(listDays(range), DAYS_PER_WEEK), [range]);
     const content = useMonthContent(range) ?? emptyContent;
@@ -33,8 +33,8 @@ export const MonthGrid = memo(function MonthGrid({ month, width, height, selecte
     const cellWidth = (width - (showWeekNumbers ? WEEK_NUMBER_WIDTH : 0)) / DAYS_PER_WEEK;
     const cellHeight = height / weeks.length;
     const metrics = useMemo(
-        () => calculateMonthMetrics(cellWidth, cellHeight, fontScale),
-        [cellWidth, cellHeight, fontScale]
+        () => calculateMonthMetrics(cellWidth, cellHeight, compactFontScale),
+        [cellWidth, cellHeight, compactFontScale]
     );
     return weeks.map((days) => (
         <MonthWeek

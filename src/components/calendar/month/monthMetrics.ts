@@ -1,5 +1,3 @@
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
-
 export const WEEK_NUMBER_WIDTH = 22;
 export const MARKER_SIZE = 11;
 export const MARKER_GAP = 2;
@@ -14,9 +12,8 @@ export interface MonthMetrics {
 }
 
 export function calculateMonthMetrics(cellWidth: number, cellHeight: number, fontScale: number): MonthMetrics {
-    const scale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE_LIMIT);
     const headerHeight = 30;
-    const laneHeight = Math.round(16 * scale);
+    const laneHeight = Math.round(16 * fontScale);
     const laneCount = Math.max(1, Math.floor((cellHeight - headerHeight - FOOTER_HEIGHT) / laneHeight));
     return { cellWidth, headerHeight, laneHeight, laneCount };
 }

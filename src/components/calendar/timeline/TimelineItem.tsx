@@ -10,6 +10,7 @@ import { textVariants } from '@/constants/typography';
 import type { TimelineBlock } from '@/domain/calendar/layoutTimeline';
 import { convertMinutesToTime } from '@/domain/dates/times';
 import { useTimeFormatter } from '@/hooks/settings/useTimeFormatter';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getTint } from '@/lib/colors';
 import { joinDetails } from '@/lib/joinDetails';
@@ -25,6 +26,7 @@ export function TimelineItem({ block, dayWidth }: { block: TimelineBlock; dayWid
     const { t } = useTranslation();
     const linkTo = useLinkTo();
     const formatTime = useTimeFormatter();
+    const { compactFontScale } = useFontScale();
     const { item, startMinute, endMinute, columnIndex, columnCount } = block;
     const tint = getTint(useTheme(), item.color);
 
@@ -37,7 +39,7 @@ export function TimelineItem({ block, dayWidth }: { block: TimelineBlock; dayWid
     };
     const isDetailed = columnWidth >= MIN_DETAILED_WIDTH;
     const variant = isDetailed ? 'secondary' : 'cell';
-    const lineCount = Math.floor((frame.height - 4) / textVariants[variant].lineHeight);
+    const lineCount = Math.floor((frame.height - 4) / (textVariants[variant].lineHeight * compactFontScale));
     const formatMinute = (minute: number) => formatTime(convertMinutesToTime(minute % MINUTES_PER_DAY));
     const times = t('dates.range', { start: formatMinute(item.startMinute), end: formatMinute(item.endMinute) });
     const detail = joinDetails(times, item.subtitle);
@@ -59,7 +61,7 @@ export function TimelineItem({ block, dayWidth }: { block: TimelineBlock; dayWid
                 weight="medium"
                 color={tint.foreground}
                 numberOfLines={Math.max(1, lineCount - Number(isDetailed))}
-                style={styles.title}
+                style={{ minWidth: MIN_TITLE_WIDTH * compactFontScale }}
             >
                 {item.title}
             </Text>
@@ -86,6 +88,5 @@ const styles = StyleSheet.create({
         borderLeftWidth: 2,
         borderRadius: radii.tag
     },
-    detailed: { paddingHorizontal: 7, borderLeftWidth: 3 },
-    title: { minWidth: MIN_TITLE_WIDTH }
+    detailed: { paddingHorizontal: 7, borderLeftWidth: 3 }
 });

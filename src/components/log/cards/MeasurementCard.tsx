@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +11,7 @@ import { summarizeRecentEntries } from '@/domain/log/summarizeRecentEntries';
 import { useDisplayUnits } from '@/hooks/log/useDisplayUnits';
 import { useLogColor } from '@/hooks/log/useLogColor';
 import { useRecentEntries } from '@/hooks/log/useLogEntries';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 import type { LogEntry } from '@/schemas/log/logEntry';
@@ -33,7 +34,7 @@ interface MeasurementCardProps {
 /** A half-width card with the latest value of `type` on or before `day`. */
 export function MeasurementCard({ type, day, onPress }: MeasurementCardProps) {
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
+    const { fontScale } = useFontScale();
     const entries = useRecentEntries(type, day);
 
     return (

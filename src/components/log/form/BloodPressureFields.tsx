@@ -6,7 +6,7 @@ import type { LogFieldsProps } from './LogFieldsProps';
 import { NumberField } from './NumberField';
 import { ValueBoxRow } from './ValueBox';
 
-/** Each field passes the focus on once it is complete, because the iOS number pad has no return key. */
+/** Each field passes the focus on once it is complete, so a reading is typed in one go. */
 export function BloodPressureFields({ control, onSubmit, focusField }: LogFieldsProps) {
     const { t } = useTranslation();
     return (

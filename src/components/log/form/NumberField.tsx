@@ -56,6 +56,9 @@ export function NumberField({ control, onSubmit, name, label, isDecimal, autoFoc
                     onChangeText={changeText}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
+                    // With a return key type, iOS adds a bar with that key above its number pad.
+                    returnKeyType={submitsAbove ? 'next' : 'done'}
+                    submitBehavior="submit"
                     onSubmitEditing={onSubmit}
                     style={styles.input}
                 />

@@ -8,6 +8,7 @@ import { metrics } from '@/domain/log/logTypeRules';
 import { summaryFigures } from '@/domain/log/statistics';
 import { useDisplayUnits } from '@/hooks/log/useDisplayUnits';
 import type { MetricWindow } from '@/hooks/log/useMetricWindow';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 
 import { ValueText } from '../ValueText';
 
@@ -18,18 +19,18 @@ export function SummaryTiles({ metricWindow: { metricType, summary } }: { metric
     const { t } = useTranslation();
     const units = useDisplayUnits();
     const { width } = useWindowDimensions();
+    const { hasLargeText } = useFontScale();
     const emptyParts = [{ amount: t('log.noValue'), unit: '' }];
 
     return (
-        <View style={styles.tiles}>
+        <View style={[styles.tiles, !hasLargeText && styles.row]}>
             {summaryFigures.map((figure) => (
                 <Card
                     key={figure}
                     accessible
-                    style={styles.tile}
+                    style={hasLargeText ? [styles.row, styles.wideTile] : styles.tile}
                 >
                     <Text
-                        isCompact
                         variant="caption"
                         tone="textMuted"
                     >
@@ -46,6 +47,8 @@ export function SummaryTiles({ metricWindow: { metricType, summary } }: { metric
 }
 
 const styles = StyleSheet.create({
-    tiles: { flexDirection: 'row', gap: spacing.small },
+    tiles: { gap: spacing.small },
+    row: { flexDirection: 'row' },
+    wideTile: { alignItems: 'center', justifyContent: 'space-between', paddingVertical: spacing.small },
     tile: { flex: 1, paddingVertical: 12, paddingLeft: 12, paddingRight: spacing.tight }
 });

@@ -6,10 +6,14 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { sizes, spacing } from '@/constants/layout';
 import { type AttendanceSummary, formatAttendanceRate } from '@/domain/school/attendanceRate';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import { joinDetails } from '@/lib/joinDetails';
+
+const MIN_COUNTS_WIDTH = 100;
 
 export function AttendanceRate({ summary, onOpenHistory }: { summary: AttendanceSummary; onOpenHistory?: () => void }) {
     const { t } = useTranslation();
+    const { fontScale } = useFontScale();
     const { rate, attendedCount, countedCount, excusedCount } = summary;
     const counts = joinDetails(
         countedCount > 0 && t('school.attendance.attended', { attendedCount, countedCount }),
@@ -23,7 +27,7 @@ export function AttendanceRate({ summary, onOpenHistory }: { summary: Attendance
                 <Text
                     variant="secondary"
                     tone="textMuted"
-                    style={styles.counts}
+                    style={[styles.counts, { minWidth: MIN_COUNTS_WIDTH * fontScale }]}
                 >
                     {counts || t('school.attendance.none')}
                 </Text>
@@ -45,6 +49,13 @@ export function AttendanceRate({ summary, onOpenHistory }: { summary: Attendance
 
 const styles = StyleSheet.create({
     rate: { paddingHorizontal: spacing.tight },
-    line: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+    line: {
+        minHeight: sizes.touchTarget,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
+        alignItems: 'center',
+        columnGap: spacing.gap
+    },
     counts: { flex: 1 }
 });

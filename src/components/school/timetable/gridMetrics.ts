@@ -1,7 +1,4 @@
-import clamp from 'lodash/clamp';
-import { useWindowDimensions } from 'react-native';
-
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/typography';
+import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Timetable } from '@/schemas/school/timetable';
 
 export const CELL_GAP = 3;
@@ -11,7 +8,7 @@ const MAX_TALL_ROW_COUNT = 7;
 
 /** Returns the height of one slot, without the gap. It grows with the system font scale. */
 export function useRowHeight({ periodsPerDay }: Timetable): number {
-    const { fontScale } = useWindowDimensions();
+    const { compactFontScale } = useFontScale();
     const baseHeight = periodsPerDay > MAX_TALL_ROW_COUNT ? 56 : 68;
-    return Math.round(baseHeight * clamp(fontScale, 1, COMPACT_FONT_SCALE_LIMIT));
+    return Math.round(baseHeight * compactFontScale);
 }

@@ -8,6 +8,8 @@ export function InertView({ isInert, children }: { isInert: boolean; children: R
     return (
         <View
             {...inertProps}
+            // Otherwise `aria-hidden` toggles view flattening, which detaches and attaches every native child.
+            collapsable={false}
             style={StyleSheet.absoluteFill}
         >
             {children}

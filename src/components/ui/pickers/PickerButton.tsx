@@ -14,11 +14,15 @@ import { Touchable } from '../Touchable';
 
 import type { PickerButtonProps } from './PickerButtonProps';
 
+/** From Monday; the picker numbers Sunday as 0. */
+const androidWeekdays = [1, 2, 3, 4, 5, 6, 0] as const;
+
 /** Opens the system's date or time picker: a dialog on Android, a sheet on iOS. */
 export function PickerButton({ mode, label, valueText, value, onChange, children }: PickerButtonProps) {
     const { t } = useTranslation();
     const theme = useTheme();
     const is24Hour = useSetting('clockFormat') === '24h';
+    const weekStart = useSetting('weekStart');
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     // The picker runs in UTC on a wall time, so the result does not depend on the zone that Hermes has cached.
@@ -33,7 +37,7 @@ export function PickerButton({ mode, label, valueText, value, onChange, children
 
     function openPicker() {
         if (Platform.OS === 'android') {
-            DateTimePickerAndroid.open({ ...pickerProps, is24Hour });
+            DateTimePickerAndroid.open({ ...pickerProps, is24Hour, firstDayOfWeek: androidWeekdays[weekStart - 1] });
         } else {
             setIsSheetOpen(true);
         }
