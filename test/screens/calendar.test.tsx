@@ -225,3 +225,13 @@ describe('Quick add', () => {
         expect(await screen.findByLabelText('End date')).toHaveTextContent('Sun 7 Mar');
     });
 });
+
+it('repeats an event whose Quick add line says so', async () => {
+    await renderApp();
+    await pressButton('Quick add');
+    await enterText('Title', 'Choir every Tuesday 7pm');
+
+    await pressButton('Add event');
+
+    expect(await screen.findByRole('button', { name: 'Tuesday 26 January, 1 event' })).toBeOnTheScreen();
+});

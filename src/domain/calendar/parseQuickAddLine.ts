@@ -1,9 +1,15 @@
 import type { ParsedComponents, ParsedResult } from 'chrono-node';
 import { casual, GB } from 'chrono-node/en';
+import compact from 'lodash/compact';
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 
-import { DAY_FORMAT } from '@/domain/dates/days';
+import { DAYS_PER_WEEK } from '@/constants/time';
+import { addDays, DAY_FORMAT, getWeekday } from '@/domain/dates/days';
 import { dayjs } from '@/lib/dayjs';
 import type { Day, Time } from '@/schemas/fields';
+
+import { findRepeatPhrase, type QuickAddRepeat } from './findRepeatPhrase';
 
 export interface QuickAddTiming {
     startDay?: Day;
@@ -16,6 +22,13 @@ export interface QuickAddTiming {
 export interface TextSpan {
     start: number;
     end: number;
+}
+
+export interface ParsedLine {
+    title: string;
+    timing: QuickAddTiming;
+    repeat?: QuickAddRepeat;
+    spans: TextSpan[];
 }
 
 interface ParseOptions {
@@ -82,8 +95,18 @@ function getSpan({ index, text }: ParsedResult, line: string): TextSpan {
     return { start: index - prepositionLength, end: index + text.length };
 }
 
-/** Splits a line such as "Dentist tomorrow 3pm" into a title, a timing and the spans that gave the timing. */
-export function parseQuickAddLine(line: string, { today, isMonthFirst }: ParseOptions) {
+function removeSpans(line: string, spans: TextSpan[]): string {
+    const keptParts = [
+        ...spans.map(({ start }, index) => line.slice(spans[index - 1]?.end, start)),
+        line.slice(spans.at(-1)?.end)
+    ];
+    return keptParts
+        .join(' ')
+        .replace(/\s+/g, ' ')
+        .replace(/^[ ,]+|[ ,]+$/g, '');
+}
+
+function findTiming(line: string, { today, isMonthFirst }: ParseOptions) {
     const parser = isMonthFirst ? casual : GB;
     const results = parser
         .parse(maskOrdinaryNouns(line), dayjs(today).toDate(), { forwardDate: true })
@@ -91,7 +114,6 @@ export function parseQuickAddLine(line: string, { today, isMonthFirst }: ParseOp
 
     const timing: QuickAddTiming = {};
     const spans: TextSpan[] = [];
-    let title = line;
     // The last day and the last time count; earlier ones, as in "Move Monday call to Friday", stay in the title.
     for (const result of results.reverse()) {
         const { startDay, startTime, endDay, endTime } = readTiming(result);
@@ -99,9 +121,37 @@ export function parseQuickAddLine(line: string, { today, isMonthFirst }: ParseOp
             continue;
         }
         Object.assign(timing, startDay && { startDay, endDay }, startTime && { startTime, endTime });
-        const span = getSpan(result, line);
-        spans.unshift(span);
-        title = `${title.slice(0, span.start)} ${title.slice(span.end)}`;
+        spans.push(getSpan(result, line));
     }
-    return { title: title.replace(/\s+/g, ' ').replace(/^[ ,]+|[ ,]+$/g, ''), timing, spans };
+    return { timing, spans };
+}
+
+/** In a line that repeats, the day after "until", or the end of a range of days, is the last day of the series. */
+function resolveSeries(
+    { startDay, endDay, ...times }: QuickAddTiming,
+    repeat: QuickAddRepeat,
+    hasUntil: boolean,
+    today: Day
+) {
+    const [firstDay, lastDay] = hasUntil ? [undefined, startDay] : [startDay, endDay === startDay ? undefined : endDay];
+    const firstWeek = range(DAYS_PER_WEEK).map((offset) => addDays(firstDay ?? today, offset));
+    const firstNamedDay = firstWeek.find((day) => repeat.weekdays?.includes(getWeekday(day)));
+    return { timing: { ...times, startDay: firstNamedDay ?? firstDay }, repeat: { ...repeat, lastDay } };
+}
+
+/** Splits a line such as "Choir every Tuesday 7pm" into a title, a timing, a repeat and the spans that gave them. */
+export function parseQuickAddLine(line: string, options: ParseOptions): ParsedLine {
+    const { span: repeatSpan, repeat } = findRepeatPhrase(line) ?? {};
+    const maskedLine = repeatSpan
+        ? line.slice(0, repeatSpan.start).padEnd(repeatSpan.end, '#') + line.slice(repeatSpan.end)
+        : line;
+    const { timing, spans: timingSpans } = findTiming(maskedLine, options);
+
+    const spans = sortBy(compact([repeatSpan, ...timingSpans]), 'start');
+    const hasUntil = timingSpans.some(({ start }) => /^until\b/i.test(line.slice(start)));
+    return {
+        title: removeSpans(line, spans),
+        spans,
+        ...(repeat ? resolveSeries(timing, repeat, hasUntil, options.today) : { timing })
+    };
 }

@@ -1,8 +1,10 @@
 import { addDays } from '@/domain/dates/days';
 import { completeTiming, moveTiming } from '@/domain/events/eventFields';
+import { buildPattern, formatPattern, type RuleAnchor } from '@/domain/events/recurrence/repeatPattern';
 import type { LocalTiming } from '@/schemas/events/eventFields';
 import type { Day, Time } from '@/schemas/fields';
 
+import type { QuickAddRepeat } from './findRepeatPhrase';
 import type { QuickAddTiming } from './parseQuickAddLine';
 
 /** Values that the user chose on the chips. A null `time` makes the item all-day. */
@@ -26,4 +28,14 @@ export function resolveQuickAddTiming(
         ...moveTiming(timing, { day: correction.day ?? timing.startDay, time: correction.time ?? timing.startTime }),
         allDay: correction.time === undefined ? timing.allDay : correction.time === null
     };
+}
+
+/** A single weekday follows `anchor.startDay`, which the user can have corrected. */
+export function formatQuickAddRule({ weekdays = [], lastDay, ...cycle }: QuickAddRepeat, anchor: RuleAnchor): string {
+    const pattern = buildPattern(anchor.startDay, {
+        ...cycle,
+        ...(weekdays.length > 1 && { weekdays }),
+        lastDay: lastDay && lastDay >= anchor.startDay ? lastDay : null
+    });
+    return formatPattern(pattern, anchor);
 }

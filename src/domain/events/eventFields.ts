@@ -45,7 +45,15 @@ export function buildNewEventDraft(
     prefill: EventPrefill,
     now: { today: Day; time: Time; timeZone: string }
 ): EventDraft {
-    const { title = '', categoryId = null, location = '', notes = '', alerts = [], startDay } = prefill;
+    const {
+        title = '',
+        categoryId = null,
+        location = '',
+        notes = '',
+        repeatRule = null,
+        alerts = [],
+        startDay
+    } = prefill;
     const start = startDay ? { startDay } : { startDay: now.today, startTime: suggestStartTime(now.today, now) };
     const timing = completeTiming({ ...prefill, ...start });
     return convertFieldsToDraft({
@@ -55,7 +63,7 @@ export function buildNewEventDraft(
         categoryId,
         location,
         notes,
-        repeatRule: null,
+        repeatRule,
         alerts
     });
 }

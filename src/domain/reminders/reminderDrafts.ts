@@ -5,8 +5,8 @@ import type { ReminderDraft, ReminderPrefill } from '@/schemas/reminders/reminde
 import { buildRuleAnchor } from './reminderRecurrence';
 
 export function buildReminderDraft(prefill: ReminderPrefill, today: Day): ReminderDraft {
-    const { title = '', startDate = today, dueDate = startDate, time = null } = prefill;
-    return { title, startDate, dueDate, time, repeatRule: null };
+    const { title = '', startDate = today, dueDate = startDate, time = null, repeatRule = null } = prefill;
+    return { title, startDate, dueDate, time, repeatRule };
 }
 
 /** The rule follows the due date, so that "every Monday" becomes "every Tuesday". */

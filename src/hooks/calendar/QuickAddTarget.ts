@@ -7,6 +7,8 @@ export interface QuickAddEntry {
     startTime?: Time;
     endDay?: Day;
     endTime?: Time;
+    /** An RFC 5545 RRULE value, for an event or a reminder. */
+    repeatRule?: string;
     categoryId?: string;
     /** Applies to an event. */
     calendarId?: string;

@@ -8,6 +8,7 @@ import { getEventPosition } from '@/domain/events/getEventPosition';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { useSetSharedPeers } from '@/hooks/sharing/useSharedPeers';
 import { useShowToast } from '@/hooks/ui/useShowToast';
+import { useAppServices } from '@/hooks/useAppServices';
 import type { EventDraft } from '@/schemas/events/event';
 import { createExternalEvent } from '@/services/externalCalendars/externalEventWrites';
 
@@ -17,6 +18,7 @@ import { useViewer } from './useViewer';
 export function useAddEvent(): (draft: EventDraft, calendarId: string, peerIds?: string[]) => Promise<boolean> {
     const { t } = useTranslation();
     const { today, timeZone } = useViewer();
+    const { supportsRule } = useAppServices().externalCalendars;
     const runWrite = useDatabaseWrite();
     const showToast = useShowToast();
     const setSharedPeers = useSetSharedPeers();
@@ -33,6 +35,10 @@ export function useAddEvent(): (draft: EventDraft, calendarId: string, peerIds?:
         });
         if (calendarId === LOCAL_CALENDAR_ID) {
             return runWrite((transaction) => createSharedEvent(transaction, draft, peerIds), { undoText: text });
+        }
+        if (!supportsRule(calendarId, draft.repeatRule)) {
+            showToast({ text: t('externalCalendars.unsupportedRule'), isError: true });
+            return false;
         }
         const isSaved = await runWrite((transaction) => createExternalEvent(transaction, calendarId, draft));
         if (isSaved) {

@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import { applyFieldChanges, convertDraftToFields, convertFieldsToDraft } from '@/domain/events/eventFields';
 import { pickDraftChanges } from '@/domain/events/recurrence/editSeries';
-import { getSourceName } from '@/domain/externalCalendars/ExternalEvent';
 import { useScreenForm } from '@/hooks/ui/useScreenForm';
 import { useAppServices } from '@/hooks/useAppServices';
 import type { EventDraft, SeriesScope } from '@/schemas/events/event';
@@ -33,20 +31,12 @@ export function useEventForm({
     onSave
 }: EventFormOptions) {
     const { t } = useTranslation();
-    const { connections } = useAppServices().externalCalendars;
+    const { supportsRule } = useAppServices().externalCalendars;
     const { requestScope, scopeSheet } = useScopePrompt(t('events.scopes.editTitle'));
     const [initialFields] = useState(() => convertDraftToFields(initialDraft));
 
-    function isRuleSupported({ calendarId, repeatRule }: EventEditorValues): boolean {
-        return (
-            calendarId === LOCAL_CALENDAR_ID ||
-            !repeatRule ||
-            connections[getSourceName(calendarId)]?.capabilities.supportsRule(repeatRule) === true
-        );
-    }
-
     const { form, submitForm } = useScreenForm({
-        schema: eventEditorSchema.refine(isRuleSupported, {
+        schema: eventEditorSchema.refine(({ calendarId, repeatRule }) => supportsRule(calendarId, repeatRule), {
             path: ['repeatRule'],
             error: t('externalCalendars.unsupportedRule')
         }),

@@ -7,8 +7,8 @@ import type { ReminderPrefill } from '@/schemas/reminders/reminder';
 import { useReminderActions } from './useReminderActions';
 
 /** A range of days gives the start and due dates. A time belongs to the first day. */
-function convertEntry({ title, startDay, startTime, endDay = startDay }: QuickAddEntry): ReminderPrefill {
-    return { title, startDate: startDay, dueDate: startTime ? startDay : endDay, time: startTime };
+function convertEntry({ title, startDay, startTime, endDay = startDay, repeatRule }: QuickAddEntry): ReminderPrefill {
+    return { title, startDate: startDay, dueDate: startTime ? startDay : endDay, time: startTime, repeatRule };
 }
 
 export function useReminderQuickAdd(): QuickAddTarget {

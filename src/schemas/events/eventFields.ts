@@ -55,6 +55,7 @@ export const eventPrefillSchema = z.object({
     title: z.string().optional().catch(undefined),
     location: location.optional().catch(undefined),
     notes: notes.optional().catch(undefined),
+    repeatRule: repeatRule.optional().catch(undefined),
     alerts: alerts.optional().catch(undefined),
     categoryId: categoryId.optional().catch(undefined),
     calendarId: z.string().optional().catch(undefined),

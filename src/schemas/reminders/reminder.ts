@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { i18n } from '@/lib/i18n';
+import { eventPrefillSchema } from '@/schemas/events/eventFields';
 import { type Day, daySchema, idSchema, timeSchema, titleSchema } from '@/schemas/fields';
 
 const draftShape = {
@@ -53,7 +54,8 @@ export const reminderPrefillSchema = z.object({
     title: z.string().optional().catch(undefined),
     startDate: daySchema.optional().catch(undefined),
     dueDate: daySchema.optional().catch(undefined),
-    time: timeSchema.optional().catch(undefined)
+    time: timeSchema.optional().catch(undefined),
+    repeatRule: eventPrefillSchema.shape.repeatRule
 });
 
 export type ReminderPrefill = z.infer<typeof reminderPrefillSchema>;

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@/constants/time';
 import { clearTables } from '@/database/clearTables';
 import { externalTables, externalWriteTable } from '@/database/externalCalendars/externalTables';
 import { listExternalWrites } from '@/database/externalCalendars/externalWriteRepository';
+import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
 import type { DayRange } from '@/domain/dates/days';
 import { addMonths, getMonth, listMonths, type Month } from '@/domain/dates/months';
 import { getSourceName, type SourceName, sourceNames } from '@/domain/externalCalendars/ExternalEvent';
@@ -12,9 +13,9 @@ import { logError } from '@/lib/logError';
 import type { AreaServices, CoreServices } from '@/services/CoreServices';
 import type { JobQueue } from '@/services/sync/jobs/JobQueue';
 
-import { loadSourceConnection, reportSourceFailure, type SourceConnection } from './SourceConnection';
-import { createGoogleSession, type GoogleSession } from './google/GoogleSession';
 import { createGoogleCalendarSource } from './google/createGoogleCalendarSource';
+import { createGoogleSession, type GoogleSession } from './google/GoogleSession';
+import { loadSourceConnection, reportSourceFailure, type SourceConnection } from './SourceConnection';
 
 const WRITE_JOB = 'writeExternalEvent';
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -25,6 +26,8 @@ export interface ExternalCalendarServices extends AreaServices {
     /** A source is null where the platform or the build lacks it. */
     connections: Record<SourceName, SourceConnection | null>;
     googleSession: GoogleSession | null;
+    /** False when the calendar, such as one on an Android device, cannot store `repeatRule`. */
+    supportsRule: (calendarId: string, repeatRule: string | null) => boolean;
     /** Disconnects every source and discards its cache and unsent writes. */
     eraseData: () => Promise<void>;
     /** Keeps the months of `range` loaded until the returned function is called. */
@@ -89,6 +92,10 @@ export async function createExternalCalendarServices(
     return {
         connections,
         googleSession,
+        supportsRule: (calendarId, repeatRule) =>
+            calendarId === LOCAL_CALENDAR_ID ||
+            !repeatRule ||
+            connections[getSourceName(calendarId)]?.capabilities.supportsRule(repeatRule) === true,
         async eraseData() {
             await database.runTransaction((transaction) => clearTables(transaction, externalTables));
             await Promise.all(availableConnections.map((connection) => connection.disconnectSource()));

@@ -1,5 +1,5 @@
 import { parseQuickAddLine } from '@/domain/calendar/parseQuickAddLine';
-import { resolveQuickAddTiming } from '@/domain/calendar/resolveQuickAddTiming';
+import { formatQuickAddRule, resolveQuickAddTiming } from '@/domain/calendar/resolveQuickAddTiming';
 
 const options = { today: '2027-01-14', isMonthFirst: false };
 
@@ -73,5 +73,31 @@ describe('resolveQuickAddTiming', () => {
         );
 
         expect(timing.endDay).toBe('2027-03-14');
+    });
+});
+
+describe('a line that repeats', () => {
+    it.each([
+        ['Choir every Tuesday 7pm', 'Choir', '2027-01-19', 'FREQ=WEEKLY'],
+        ['Choir at 7 every Thursday', 'Choir', '2027-01-14', 'FREQ=WEEKLY'],
+        ['Every other Monday bins', 'bins', '2027-01-18', 'FREQ=WEEKLY;INTERVAL=2'],
+        ['Gym every Mon, Wed and Fri', 'Gym', '2027-01-15', 'FREQ=WEEKLY;BYDAY=MO,WE,FR'],
+        ['School run every weekday 8:15', 'School run', '2027-01-14', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR'],
+        ['Water plants every 3 days', 'Water plants', '2027-01-14', 'FREQ=DAILY;INTERVAL=3'],
+        ['Rent 1 Feb every month', 'Rent', '2027-02-01', 'FREQ=MONTHLY'],
+        ['Swim every Saturday from 1 March', 'Swim', '2027-03-06', 'FREQ=WEEKLY'],
+        ['Tablets every day until 20 Jan', 'Tablets', '2027-01-14', 'FREQ=DAILY;UNTIL=20270120'],
+        ['Camp every day 4-7 March', 'Camp', '2027-03-04', 'FREQ=DAILY;UNTIL=20270307']
+    ])('reads "%s"', (line, ...expectedValues) => {
+        const { title, timing, repeat } = parseQuickAddLine(line, options);
+        const { startDay } = resolveQuickAddTiming(timing, {}, options.today);
+
+        const rule = repeat && formatQuickAddRule(repeat, { startDay, allDay: true, timeZone: 'UTC' });
+
+        expect([title, startDay, rule]).toEqual(expectedValues);
+    });
+
+    it.each(['Check every window', 'Weekly review', 'Photograph every sunset'])('leaves "%s" as text', (line) => {
+        expect(parseQuickAddLine(line, options)).toEqual({ title: line, timing: {}, spans: [] });
     });
 });

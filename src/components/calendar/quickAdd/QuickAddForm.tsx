@@ -5,15 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { CategoryChips } from '@/components/settings/CategoryChips';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Chip } from '@/components/ui/Chip';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { parseQuickAddLine } from '@/domain/calendar/parseQuickAddLine';
-import { resolveQuickAddTiming, type TimingCorrection } from '@/domain/calendar/resolveQuickAddTiming';
+import { type ParsedLine, parseQuickAddLine } from '@/domain/calendar/parseQuickAddLine';
+import {
+    formatQuickAddRule,
+    resolveQuickAddTiming,
+    type TimingCorrection
+} from '@/domain/calendar/resolveQuickAddTiming';
+import { describeRule } from '@/domain/events/recurrence/describeRule';
+import { buildRuleAnchor } from '@/domain/reminders/reminderRecurrence';
 import type { QuickAddEntry } from '@/hooks/calendar/QuickAddTarget';
 import { useEventQuickAdd } from '@/hooks/events/useEventQuickAdd';
+import { useViewer } from '@/hooks/events/useViewer';
 import { useReminderQuickAdd } from '@/hooks/reminders/useReminderQuickAdd';
 import { useTaskQuickAdd } from '@/hooks/tasks/useTaskQuickAdd';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useToday } from '@/hooks/useClock';
 import { type Day, titleSchema } from '@/schemas/fields';
 
 import { CalendarChip } from './CalendarChip';
@@ -29,7 +36,7 @@ interface QuickAddFormProps {
 
 export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormProps) {
     const { t } = useTranslation();
-    const today = useToday();
+    const { today, timeZone } = useViewer();
     const { isMonthFirst } = useAppServices().platform.localePreferences;
     const target = { event: useEventQuickAdd(), task: useTaskQuickAdd(), reminder: useReminderQuickAdd() }[kind];
     const line = useWatch({ control: form.control, name: 'line' });
@@ -39,17 +46,20 @@ export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormPr
     const [categoryIds, setCategoryIds] = useState<Partial<Record<typeof kind, string>>>({});
 
     // The first parse compiles the parser's patterns, which an empty line would add to opening the sheet.
-    const parsed =
+    const parsed: ParsedLine =
         isPlainText || !line
             ? { title: line.trim(), timing: {}, spans: [] }
             : parseQuickAddLine(line, { today, isMonthFirst });
     const timing = resolveQuickAddTiming(parsed.timing, correction, defaultDay);
+    const anchor = kind === 'event' ? { ...timing, timeZone } : buildRuleAnchor(timing.startDay);
+    const repeatRule = parsed.repeat && formatQuickAddRule(parsed.repeat, anchor);
     const entry: QuickAddEntry = {
-        // A task has no time, so a line that names one stays whole as its title.
-        title: kind === 'task' && !timing.allDay ? line.trim() : parsed.title,
+        // A task has no time or repeat, so a line that names one stays whole as its title.
+        title: kind === 'task' && (!timing.allDay || repeatRule) ? line.trim() : parsed.title,
         startDay: timing.startDay,
         endDay: timing.endDay,
         ...(!timing.allDay && { startTime: timing.startTime, endTime: timing.endTime }),
+        repeatRule,
         categoryId: categoryIds[kind],
         calendarId
     };
@@ -93,6 +103,14 @@ export function QuickAddForm({ form, kind, defaultDay, onClose }: QuickAddFormPr
                 onCorrect={(fields) => setCorrection({ ...correction, ...fields })}
                 onKeepAsText={parsed.spans.length > 0 ? () => setIsPlainText(true) : undefined}
             >
+                {repeatRule && kind !== 'task' && (
+                    <Chip
+                        isHighlighted
+                        icon="repeat"
+                        label={describeRule(repeatRule, anchor)}
+                        onPress={openEditor}
+                    />
+                )}
                 {kind === 'event' && (
                     <CalendarChip
                         calendarId={calendarId}
