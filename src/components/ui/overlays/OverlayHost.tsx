@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { spacing } from '@/constants/layout';
+import { useToastLifetime } from '@/hooks/ui/useToastLifetime';
 import { useAppServices } from '@/hooks/useAppServices';
 
 import { ConfirmDialog } from './ConfirmDialog';
@@ -17,6 +18,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
     const { overlayStore } = useAppServices();
     const hasOverlay = useStore(overlayStore, ({ overlayIds }) => overlayIds.length > 0);
     const confirmation = useStore(overlayStore, (state) => state.confirmation);
+    useToastLifetime();
     return (
         <>
             <PortalProvider>

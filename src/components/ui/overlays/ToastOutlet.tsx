@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -10,9 +8,6 @@ import type { OverlayState } from '@/stores/overlayStore';
 
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
-
-const TOAST_DURATION_MS = 6000;
-const ERROR_TOAST_DURATION_MS = 15_000;
 
 type ToastPosition = 'top' | 'bottom';
 
@@ -26,16 +21,6 @@ export function ToastOutlet({ position }: { position: ToastPosition }) {
     const styles = useStyles();
     const { overlayStore } = useAppServices();
     const toast = useStore(overlayStore, (state) => (getToastPosition(state) === position ? state.toast : null));
-
-    useEffect(() => {
-        if (!toast) {
-            return;
-        }
-        AccessibilityInfo.announceForAccessibility(toast.text);
-        const duration = toast.isError ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS;
-        const timer = setTimeout(() => overlayStore.setState({ toast: null }), duration);
-        return () => clearTimeout(timer);
-    }, [overlayStore, toast]);
 
     if (!toast) {
         return null;
