@@ -59,7 +59,7 @@ export function LogEntryForm({ target, onClose }: { target: LogFormTarget; onClo
         >
             <Fields
                 control={control}
-                focusField={form.setFocus}
+
                 onSubmit={submitForm}
             />
             {type !== 'photo' && (

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput as NativeTextInput, View } from 'react-native';
 
 import { TextInput } from '@/components/ui/TextInput';
 import { sizes } from '@/constants/layout';
@@ -11,7 +11,12 @@ import { type NumberFieldName, numberFieldNames } from '@/domain/log/LogTypeRule
 import type { LogFieldsProps } from './LogFieldsProps';
 import { ValueBox } from './ValueBox';
 
-interface NumberFieldProps extends Pick<LogFieldsProps, 'control' | 'onSubmit'> {
+export interface Focusable {
+    focus: () => void;
+}
+
+interface NumberFieldProps extends LogFieldsProps {
+    ref?: Ref<Focusable>;
     name: NumberFieldName;
     label: string;
     isDecimal?: boolean;
@@ -20,14 +25,29 @@ interface NumberFieldProps extends Pick<LogFieldsProps, 'control' | 'onSubmit'> 
     submitsAbove?: number;
 }
 
-export function NumberField({ control, onSubmit, name, label, isDecimal, autoFocus, submitsAbove }: NumberFieldProps) {
+export function NumberField({
+    ref,
+    control,
+    onSubmit,
+    name,
+    label,
+    isDecimal,
+    autoFocus,
+    submitsAbove
+}: NumberFieldProps) {
     const { t } = useTranslation();
     const [isFocused, setIsFocused] = useState(false);
     // One field can correct the error of another, as systolic does for diastolic.
     const {
-        field: { ref, value, onChange },
+        field: { ref: formRef, value, onChange },
         fieldState
     } = useController({ control, name, rules: { deps: [...numberFieldNames] } });
+
+    const [isPrefilled] = useState(value !== '');
+    const inputRef = useRef<NativeTextInput>(null);
+    const handle = { focus: () => inputRef.current?.focus() };
+    useImperativeHandle(ref, () => handle);
+    useImperativeHandle(formRef, () => handle);
 
     function changeText(text: string) {
         onChange(text);
@@ -44,8 +64,8 @@ export function NumberField({ control, onSubmit, name, label, isDecimal, autoFoc
                 isInvalid={fieldState.invalid}
             >
                 <TextInput
-                    ref={ref}
-                    selectTextOnFocus
+                    ref={inputRef}
+                    selectTextOnFocus={isPrefilled}
                     autoFocus={autoFocus}
                     label={label}
                     placeholder={t('log.noValue')}
