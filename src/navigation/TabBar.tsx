@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             icon={icon}
             label={t(`common.tabs.${name}`)}
             isSelected={state.routes[state.index]?.name === name}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
         />
     ));
     const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left };

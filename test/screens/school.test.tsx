@@ -130,6 +130,12 @@ describe('assignments', () => {
 
         expect(within(await screen.findByLabelText('Overdue')).getByText('Problem set 3')).toBeOnTheScreen();
     });
+
+    it('count as tasks to do in the month', async () => {
+        await renderSchool('/', { assignment: [buildAssignment(period, { due: '2027-01-19' })] });
+
+        expect(await screen.findByRole('button', { name: 'Tuesday 19 January, 1 task to do' })).toBeOnTheScreen();
+    });
 });
 
 describe('exams', () => {
@@ -163,5 +169,14 @@ describe('exams', () => {
         platform.lifecycle.setForeground(true);
 
         expect(await screen.findByText('Past')).toBeOnTheScreen();
+    });
+
+    it('stays on Exams when the user returns to the tab', async () => {
+        await renderApp({ path: '/school?segment=exams' });
+        await pressControl('tab', 'Tasks');
+
+        await pressControl('tab', 'School');
+
+        expect(await screen.findByText('No exams yet')).toBeOnTheScreen();
     });
 });

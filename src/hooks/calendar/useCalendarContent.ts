@@ -1,8 +1,5 @@
 import { useMemo } from 'react';
 
-import { categoryTable } from '@/database/settings/categoryTable';
-import { countUndoneTasksByDay } from '@/database/tasks/taskRepository';
-import { taskTable } from '@/database/tasks/taskTable';
 import { type CalendarItem, mapDaysToColors } from '@/domain/calendar/CalendarItem';
 import type { DayMarker } from '@/domain/calendar/DayMarker';
 import type { DayRange } from '@/domain/dates/days';
@@ -17,6 +14,7 @@ import {
     calendarItemTables,
     listCalendarItems
 } from '@/services/calendar/calendarItems';
+import { countUndoneItemsByDay, undoneItemTables } from '@/services/calendar/countUndoneItemsByDay';
 import { dayMarkerTables, loadMarkersByDay } from '@/services/calendar/dayMarkers';
 
 function useCalendarFilter(): CalendarFilter {
@@ -58,12 +56,12 @@ export interface MonthContent {
 
 /** Each part is a query of its own, so that ticking a task or typing a diary does not read the events again. */
 export function useMonthContent(range: DayRange): MonthContent | undefined {
-    const filter = { hiddenCategoryNames: useSetting('hiddenCategoryNames') };
+    const hiddenCategoryNames = useSetting('hiddenCategoryNames');
     const items = useCalendarItems(range, 'overview');
     const undoneTaskCounts = useDatabaseQuery({
-        queryKey: ['undoneTaskCounts', range, filter],
-        tables: [taskTable, categoryTable],
-        query: (orm) => countUndoneTasksByDay(orm, range, filter),
+        queryKey: ['undoneTaskCounts', range, hiddenCategoryNames],
+        tables: undoneItemTables,
+        query: (orm) => countUndoneItemsByDay(orm, range, hiddenCategoryNames),
         keepsPreviousResult: true
     });
     const markersByDay = useDatabaseQuery({

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { listAssignmentsInRange, listCurrentAssignments } from '@/database/school/assignmentRepository';
 import { assignmentTable, periodTable } from '@/database/school/schoolTables';
+import { formatRelativeDay } from '@/domain/dates/dateLabels';
 import { SCHOOL_CATEGORY_ID } from '@/domain/school/schoolCategory';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useCategory } from '@/hooks/settings/useCategories';
@@ -32,6 +33,7 @@ export function useAssignmentDueItems(day?: Day): DueItem[] | undefined {
     return assignments?.map((assignment) => ({
         key: assignment.id,
         title: assignment.title,
+        subtitle: !day && assignment.due < today ? formatRelativeDay(assignment.due, today) : undefined,
         day: assignment.due,
         isDone: assignment.done,
         color: assignment.color,
