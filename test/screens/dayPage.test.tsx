@@ -1,4 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import type { Time } from '@/schemas/fields';
 
 import { buildTask } from '../support/builders';
 import { enterText, pressButton, pressControl, swipePager } from '../support/interactions';
@@ -104,5 +107,39 @@ describe('the diary on the Day page', () => {
         await pressButton('Try again');
 
         expect(await screen.findByText('Saved')).toBeOnTheScreen();
+    });
+});
+
+describe('the Day page beside the calendar', () => {
+    async function writeDiaryAndPassMidnight(writingTime: Time) {
+        const { platform } = await renderApp({ windowSize: { width: 1180, height: 820 }, currentTime: writingTime });
+        await enterText('Diary entry', 'A long day');
+        await screen.findByText('Saved');
+        platform.clock.setClock({ currentDate: '2027-01-15', currentTime: '00:00' });
+        await act(async () => platform.lifecycle.setForeground(true));
+        await screen.findByRole('button', { name: 'Friday 15 January, Today' });
+    }
+
+    it('keeps its day when midnight passes during writing', async () => {
+        await writeDiaryAndPassMidnight('23:59');
+
+        expect(screen.getByRole('heading', { name: 'Thursday 14 January' })).toBeOnTheScreen();
+    });
+
+    it('follows midnight when the writing has ended', async () => {
+        await writeDiaryAndPassMidnight('21:00');
+
+        expect(screen.getByRole('heading', { name: 'Friday 15 January' })).toBeOnTheScreen();
+    });
+
+    it('keeps its page open when the tablet is turned upright', async () => {
+        await renderApp({ windowSize: { width: 1180, height: 820 } });
+        await pressControl('radio', 'Page');
+        await enterText('Page text', 'Route for Saturday');
+
+        await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), width: 820, height: 1180 } }));
+
+        await screen.findByRole('button', { name: 'Back' });
+        expect(await screen.findByDisplayValue('Route for Saturday')).toBeOnTheScreen();
     });
 });

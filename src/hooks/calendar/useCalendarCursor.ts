@@ -2,27 +2,34 @@ import { useState } from 'react';
 
 import { getPeriodSequence } from '@/domain/calendar/calendarPeriods';
 import { useSetting } from '@/hooks/settings/useSetting';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { useToday } from '@/hooks/useClock';
-import type { Day } from '@/schemas/fields';
+
+import { useTodayChange } from './useTodayChange';
 
 /** The mode of the Calendar tab and the day whose period it shows. */
 export function useCalendarCursor() {
     const today = useToday();
+    const { hasTwoPanes } = useLayout();
     const mode = useSetting('calendarMode');
-    const periods = getPeriodSequence(mode, useSetting('weekStart'));
-    // Null follows today, also across midnight.
-    const [chosenDay, setChosenDay] = useState<Day | null>(null);
-    const day = chosenDay ?? today;
+    const weekStart = useSetting('weekStart');
+    const [day, setDay] = useState(today);
+
+    // The cursor follows today, except while the user is writing in the second pane.
+    useTodayChange((change) => {
+        if (day === change.previousToday && !(hasTwoPanes && change.isWriting)) {
+            setDay(change.today);
+        }
+    });
+
+    const periods = getPeriodSequence(mode, weekStart);
     return {
         mode,
         periods,
         day,
         isOnToday: day === today,
-        showDay: setChosenDay,
-        showToday: () => setChosenDay(null),
-        showPeriod: (index: number) =>
-            setChosenDay(index === periods.getIndex(today) ? null : periods.getFirstDay(index))
+        showDay: setDay,
+        showToday: () => setDay(today),
+        showPeriod: (index: number) => setDay(index === periods.getIndex(today) ? today : periods.getFirstDay(index))
     };
 }
-
-export type CalendarCursor = ReturnType<typeof useCalendarCursor>;

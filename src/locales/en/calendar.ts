@@ -23,6 +23,7 @@ export const calendar = {
     drawer: { categories: 'Categories', calendars: 'Calendars' },
     day: {
         sections: 'Day page section',
+        expand: 'Open this day on its own',
         overview: 'Overview',
         page: 'Page',
         events: 'Events',

@@ -1,9 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarPages } from '@/components/calendar/CalendarPages';
-import { DayPager, type DaySegment } from '@/components/calendar/day/DayPager';
+import type { DaySegment } from '@/components/calendar/day/DayPager';
+import { DayPane } from '@/components/calendar/day/DayPane';
 import { ModePill } from '@/components/calendar/ModePill';
 import { MonthTitle } from '@/components/calendar/MonthTitle';
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
@@ -11,11 +12,9 @@ import { TodayButton } from '@/components/calendar/TodayButton';
 import { CalendarNotices } from '@/components/externalCalendars/CalendarNotices';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { SearchButton } from '@/components/search/SearchButton';
-import { DetailPane } from '@/components/ui/DetailPane';
 import { IconButton } from '@/components/ui/IconButton';
 import { SplitView } from '@/components/ui/SplitView';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { formatLongDay } from '@/domain/dates/dateLabels';
 import { getMonth, type Month } from '@/domain/dates/months';
 import { useCalendarCursor } from '@/hooks/calendar/useCalendarCursor';
 import { useUpdateSettings } from '@/hooks/settings/useSetting';
@@ -36,7 +35,7 @@ export function CalendarScreen() {
     const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
 
     const stepPeriod = (step: number) => cursor.showPeriod(cursor.periods.getIndex(day) + step);
-    const showMonth = (month: Month) => showDay(month === getMonth(today) ? null : `${month}-01`);
+    const showMonth = (month: Month) => showDay(month === getMonth(today) ? today : `${month}-01`);
     const openDayScreen = (openedDay: Day) => navigation.navigate('Day', { day: openedDay });
 
     function openMonth(month: Month) {
@@ -44,6 +43,18 @@ export function CalendarScreen() {
         updateSettings({ calendarMode: 'month' });
     }
     useCommands({ today: cursor.showToday, previous: () => stepPeriod(-1), next: () => stepPeriod(1) }, useIsFocused());
+
+    // A rotation that removes the second pane keeps its page open, as a screen.
+    const keepPageOpen = useEffectEvent(() => {
+        if (segment === 'page' && navigation.isFocused()) {
+            navigation.navigate('Day', { day, segment });
+        }
+    });
+    useEffect(() => {
+        if (!hasTwoPanes) {
+            keepPageOpen();
+        }
+    }, [hasTwoPanes]);
 
     const actions = (
         <>
@@ -67,14 +78,12 @@ export function CalendarScreen() {
         </>
     );
     const dayPane = (
-        <DetailPane title={formatLongDay(day, today)}>
-            <DayPager
-                day={day}
-                segment={segment}
-                onDayChange={showDay}
-                onSegmentChange={setSegment}
-            />
-        </DetailPane>
+        <DayPane
+            day={day}
+            segment={segment}
+            onDayChange={showDay}
+            onSegmentChange={setSegment}
+        />
     );
     return (
         <SplitView detail={dayPane}>

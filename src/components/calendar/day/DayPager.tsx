@@ -14,7 +14,7 @@ const segments = ['overview', 'page'] as const;
 
 export type DaySegment = (typeof segments)[number];
 
-interface DayPagerProps {
+export interface DayPagerProps {
     day: Day;
     segment: DaySegment;
     onDayChange: (day: Day) => void;
