@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/layout';
@@ -42,7 +42,7 @@ export function Agenda({ initialDay, onOpenDay }: { initialDay: Day; onOpenDay: 
     const today = useToday();
     const [range, setRange] = useState({ firstDay: initialDay, lastDay: addDays(initialDay, PAGE_DAY_COUNT) });
     const items = useCalendarItems(range, 'overview');
-    const rows = useMemo(() => items && buildRows(items, range), [items, range]);
+    const rows = items && buildRows(items, range);
     const extendRange = () => setRange({ ...range, lastDay: addDays(range.lastDay, PAGE_DAY_COUNT) });
 
     function renderRow({ day, item }: AgendaRow) {
@@ -86,10 +86,10 @@ export function Agenda({ initialDay, onOpenDay }: { initialDay: Day; onOpenDay: 
     return (
         <View style={styles.page}>
             {rows && (
-                <FlashList
+                <ScreenList
                     data={rows}
                     keyExtractor={({ day, item }) => `${day} ${item?.key}`}
-                    getItemType={({ item }) => (item ? 'item' : 'heading')}
+
                     renderItem={({ item: row }) => renderRow(row)}
                     ListEmptyComponent={
                         <EmptyState
@@ -131,5 +131,5 @@ const useStyles = createThemedStyles((colors) => ({
     },
     titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
     card: { paddingBottom: spacing.small },
-    footer: { paddingTop: spacing.small, paddingBottom: sizes.addButtonClearance }
+    footer: { paddingTop: spacing.small }
 }));

@@ -16,6 +16,7 @@ import { DiaryExcerptCard } from './DiaryExcerptCard';
 import { OnThisDay } from './OnThisDay';
 
 const PAGE_SIZE = 30;
+const INITIAL_ENTRY_COUNT = 5;
 
 export function DiaryTimeline({ onWriteToday }: { onWriteToday: () => void }) {
     const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function DiaryTimeline({ onWriteToday }: { onWriteToday: () => void }) {
     return (
         <ScreenList
             data={entries}
+            initialNumToRender={INITIAL_ENTRY_COUNT}
             keyExtractor={({ day }) => day}
             ListHeaderComponent={
                 <ListColumn>

@@ -18,6 +18,7 @@ import { NoteOrderTitle } from './NoteOrderTitle';
 import { NoteTile } from './NoteTile';
 
 const PREFERRED_COLUMN_WIDTH = 210;
+const INITIAL_ROW_COUNT = 6;
 
 type GridRow = 'pinnedTitle' | 'folders' | 'orderTitle' | NoteSummary[];
 
@@ -100,7 +101,7 @@ export function NoteGrid({ notes, terms, selection, folderSection, footer, onEnd
                 keyboardDismissMode="on-drag"
                 data={buildRows(notes, columnCount, folderSection !== null)}
                 keyExtractor={(row) => (typeof row === 'string' ? row : row.map((note) => note.id).join())}
-                getItemType={(row) => (typeof row === 'string' ? row : 'tiles')}
+                initialNumToRender={INITIAL_ROW_COUNT}
                 renderItem={({ item }) => renderRow(item)}
                 ListFooterComponent={footer}
                 onEndReached={onEndReached}

@@ -29,7 +29,7 @@ export function SearchResultList({ terms, selectedKind, onSelectKind }: SearchRe
             keyboardDismissMode="on-drag"
             data={rows}
             keyExtractor={({ group, result }) => `${group.kind}:${result?.id}`}
-            getItemType={({ result }) => (result ? 'result' : 'heading')}
+
             renderItem={({ item: { group, result } }) =>
                 result ? (
                     <SearchResultRow

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -28,6 +29,7 @@ export function SwipeableTaskRow({ task, children }: Omit<TaskRowProps, 'actions
     const today = useToday();
     const haptics = useHaptics();
     const { postponeTask } = useTaskActions();
+    const [hasSwiped, setHasSwiped] = useState(false);
     const offset = useSharedValue(0);
     const targetLabel = formatRelativeDay(getPostponedDay(task.day, today), today);
     const postponeLabel = t('tasks.moveTo', { day: targetLabel });
@@ -41,6 +43,7 @@ export function SwipeableTaskRow({ task, children }: Omit<TaskRowProps, 'actions
     const swipe = Gesture.Pan()
         .activeOffsetX(-ACTIVATION_DISTANCE)
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => scheduleOnRN(setHasSwiped, true))
         .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
         .onEnd(({ translationX }, isCompleted) => {
             offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
@@ -60,24 +63,26 @@ export function SwipeableTaskRow({ task, children }: Omit<TaskRowProps, 'actions
             touchAction="pan-y"
         >
             <View>
-                <View
-                    aria-hidden
-                    style={styles.action}
-                >
-                    <Icon
-                        name="arrow-right"
-                        size={16}
-                        tone="onAccent"
-                    />
-                    <Text
-                        isCompact
-                        variant="secondary"
-                        weight="medium"
-                        tone="onAccent"
+                {hasSwiped && (
+                    <View
+                        aria-hidden
+                        style={styles.action}
                     >
-                        {targetLabel}
-                    </Text>
-                </View>
+                        <Icon
+                            name="arrow-right"
+                            size={16}
+                            tone="onAccent"
+                        />
+                        <Text
+                            isCompact
+                            variant="secondary"
+                            weight="medium"
+                            tone="onAccent"
+                        >
+                            {targetLabel}
+                        </Text>
+                    </View>
+                )}
                 <Animated.View style={rowStyle}>
                     <TaskRow
                         task={task}

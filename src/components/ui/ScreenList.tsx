@@ -1,29 +1,34 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ScrollViewProps } from 'react-native';
+import { FlatList, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/layout';
 
-function KeyboardAwareScroller(props: ScrollViewProps) {
+/** In heights of the list: the visible one and two on each side. */
+const WINDOW_SIZE = 5;
+
+function renderScroller(props: ScrollViewProps) {
     return (
         <KeyboardAwareScrollView
             bottomOffset={spacing.section}
-            keyboardShouldPersistTaps="handled"
             {...props}
         />
     );
 }
 
-/** A virtualized list that fills a screen and scrolls clear of the add button, the home bar and the keyboard. */
-export function ScreenList<Item>(props: FlashListProps<Item>) {
+/**
+ * A virtualized list that fills a screen and scrolls clear of the add button, the home bar and the keyboard.
+ * It is not a FlashList, which throws when a layout event arrives after its data has shrunk, as during a search.
+ */
+export function ScreenList<Item>(props: FlatListProps<Item>) {
     const insets = useSafeAreaInsets();
     return (
-        <FlashList
-            // An item added at the top must come into view.
-            maintainVisibleContentPosition={{ disabled: true }}
-
-            renderScrollComponent={KeyboardAwareScroller}
+        <FlatList
+            windowSize={WINDOW_SIZE}
+            // Android would detach a focused input that scrolls out of view, which closes the keyboard.
+            removeClippedSubviews={false}
+            keyboardShouldPersistTaps="handled"
+            renderScrollComponent={renderScroller}
             contentContainerStyle={{
                 paddingTop: spacing.tight,
                 paddingBottom: insets.bottom + sizes.addButtonClearance

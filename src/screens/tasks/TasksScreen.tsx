@@ -16,6 +16,9 @@ import { useCategory } from '@/hooks/settings/useCategories';
 import { useTaskGroups } from '@/hooks/tasks/useTasks';
 import { useToday } from '@/hooks/useClock';
 
+/** Each group is a whole day, and the later ones follow a frame after the first. */
+const INITIAL_GROUP_COUNT = 2;
+
 export function TasksScreen() {
     const { t } = useTranslation();
     const today = useToday();
@@ -41,6 +44,7 @@ export function TasksScreen() {
                 </ListColumn>
                 <ScreenList
                     data={groups}
+                    initialNumToRender={INITIAL_GROUP_COUNT}
                     keyExtractor={(group) => group.day ?? 'overdue'}
                     renderItem={({ item: group }) =>
                         group.day ? (
