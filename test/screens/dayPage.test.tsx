@@ -115,15 +115,23 @@ describe('the Day page beside the calendar', () => {
         const { platform } = await renderApp({ windowSize: { width: 1180, height: 820 }, currentTime: writingTime });
         await enterText('Diary entry', 'A long day');
         await screen.findByText('Saved');
+        const diaryInput = screen.getByLabelText('Diary entry');
         platform.clock.setClock({ currentDate: '2027-01-15', currentTime: '00:00' });
         await act(async () => platform.lifecycle.setForeground(true));
         await screen.findByRole('button', { name: 'Friday 15 January, Today' });
+        return diaryInput;
     }
 
     it('keeps its day when midnight passes during writing', async () => {
         await writeDiaryAndPassMidnight('23:59');
 
         expect(screen.getByRole('heading', { name: 'Thursday 14 January' })).toBeOnTheScreen();
+    });
+
+    it('keeps the input mounted when midnight passes during writing', async () => {
+        const diaryInput = await writeDiaryAndPassMidnight('23:59');
+
+        expect(diaryInput).toBeOnTheScreen();
     });
 
     it('follows midnight when the writing has ended', async () => {

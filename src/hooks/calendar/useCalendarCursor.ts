@@ -33,3 +33,5 @@ export function useCalendarCursor() {
         showPeriod: (index: number) => setDay(index === periods.getIndex(today) ? today : periods.getFirstDay(index))
     };
 }
+
+export type CalendarCursor = ReturnType<typeof useCalendarCursor>;

@@ -16,7 +16,8 @@ export function useReminderDueItems(): DueItem[] | undefined {
     const reminders = useDatabaseQuery({
         queryKey: ['currentReminders', today],
         tables: allReminderTables,
-        query: (orm) => listCurrentReminders(orm, today)
+        query: (orm) => listCurrentReminders(orm, today),
+        keepsPreviousResult: true
     });
     return reminders?.map((reminder) => ({ ...buildItem(reminder), tag: t('reminders.tag') }));
 }

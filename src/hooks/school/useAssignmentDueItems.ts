@@ -24,7 +24,8 @@ export function useAssignmentDueItems(day?: Day): DueItem[] | undefined {
         queryKey: ['dueAssignments', day, today],
         tables: [assignmentTable, periodTable],
         query: (orm) =>
-            day ? listAssignmentsInRange(orm, { firstDay: day, lastDay: day }) : listCurrentAssignments(orm, today)
+            day ? listAssignmentsInRange(orm, { firstDay: day, lastDay: day }) : listCurrentAssignments(orm, today),
+        keepsPreviousResult: true
     });
 
     if (schoolCategory && hiddenCategoryNames.includes(schoolCategory.name)) {
