@@ -45,7 +45,7 @@ export async function openExternalCalendars(googleEvents: EventResource[] = []) 
                 orm,
                 getMonthRange(month),
                 { timeZone, hiddenCategoryNames: [], hiddenCalendarIds },
-                'full'
+                'events'
             )
         );
     }

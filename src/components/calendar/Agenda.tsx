@@ -41,7 +41,7 @@ export function Agenda({ initialDay, onOpenDay }: { initialDay: Day; onOpenDay: 
     const navigation = useNavigation();
     const today = useToday();
     const [range, setRange] = useState({ firstDay: initialDay, lastDay: addDays(initialDay, PAGE_DAY_COUNT) });
-    const items = useCalendarItems(range, 'overview');
+    const items = useCalendarItems(range, 'events');
     const rows = items && buildRows(items, range);
     const extendRange = () => setRange({ ...range, lastDay: addDays(range.lastDay, PAGE_DAY_COUNT) });
 

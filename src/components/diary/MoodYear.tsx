@@ -9,7 +9,6 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { YearStepper } from '@/components/ui/YearStepper';
-import { sizes } from '@/constants/layout';
 import { listMoods } from '@/database/diary/diaryEntryRepository';
 import { diaryEntryTable } from '@/database/diary/diaryEntryTable';
 import { getYear, getYearRange, listMonthsOfYear, type Month } from '@/domain/dates/months';
@@ -37,7 +36,7 @@ export function MoodYear() {
     const moodsByDay = new Map(moodDays?.map(({ day, mood }) => [day, mood]));
 
     return (
-        <ScrollContent maxWidth={sizes.maxFormWidth}>
+        <ScrollContent>
             <YearStepper
                 year={year}
                 maxYear={currentYear}

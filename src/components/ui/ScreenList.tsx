@@ -1,15 +1,16 @@
 import { FlatList, type FlatListProps, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/layout';
+
+import { KeyboardAwareScroller } from './KeyboardAwareScroller';
 
 /** In heights of the list: the visible one and two on each side. */
 const WINDOW_SIZE = 5;
 
 function renderScroller(props: ScrollViewProps) {
     return (
-        <KeyboardAwareScrollView
+        <KeyboardAwareScroller
             bottomOffset={spacing.section}
             {...props}
         />

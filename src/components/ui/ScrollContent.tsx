@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/layout';
+
+import { KeyboardAwareScroller } from './KeyboardAwareScroller';
 
 interface ScrollContentProps {
     maxWidth?: number;
@@ -20,7 +21,7 @@ export function ScrollContent({
 }: ScrollContentProps) {
     const insets = useSafeAreaInsets();
     return (
-        <KeyboardAwareScrollView
+        <KeyboardAwareScroller
             bottomOffset={bottomClearance}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
@@ -29,7 +30,7 @@ export function ScrollContent({
             <View style={[styles.column, { maxWidth, paddingBottom: insets.bottom + bottomClearance }]}>
                 {children}
             </View>
-        </KeyboardAwareScrollView>
+        </KeyboardAwareScroller>
     );
 }
 

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { dayjs } from '@/lib/dayjs';
 import { i18n } from '@/lib/i18n';
@@ -7,9 +9,16 @@ import type { ClockFormat } from '@/schemas/settings/settings';
 import { countDaysBetween } from './days';
 import { getYear, type Month } from './months';
 
-function formatDay(day: Day, today: Day, format: 'short' | 'long' | 'date'): string {
-    const key = getYear(day) === getYear(today) ? format : (`${format}WithYear` as const);
-    return dayjs(day).format(i18n.t(`dates.formats.${key}`));
+type DayFormat = 'short' | 'long' | 'date';
+
+/** The same days are labelled in every view, and a lookup costs far less than i18next and dayjs together. */
+const applyDayFormat = memoize(
+    (day: Day, format: DayFormat | `${DayFormat}WithYear`) => dayjs(day).format(i18n.t(`dates.formats.${format}`)),
+    (day, format) => day + format
+);
+
+function formatDay(day: Day, today: Day, format: DayFormat): string {
+    return applyDayFormat(day, getYear(day) === getYear(today) ? format : `${format}WithYear`);
 }
 
 /** "Thu 14 Jan", with the year when it is not the year of `today`. */

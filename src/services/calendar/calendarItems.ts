@@ -1,3 +1,5 @@
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
 import type { Orm } from '@/database/Database';
 import { listCategories } from '@/database/settings/categoryRepository';
 import { categoryTable } from '@/database/settings/categoryTable';
@@ -18,20 +20,17 @@ export interface CalendarFilter {
     hiddenCalendarIds: string[];
 }
 
-const overviewProviders = [
-    localEventProvider,
-    externalEventProvider,
-    sharedEventProvider,
-    examProvider,
-    anniversaryProvider
-];
+/** Classes would fill every weekday of an overview, so only views that show a day in full add them to the events. */
+const providersByKind = {
+    events: [localEventProvider, externalEventProvider, sharedEventProvider, examProvider, anniversaryProvider],
+    classes: [classProvider]
+};
 
-/** Classes would fill every weekday of an overview, so only views that show a day in full include them. */
-const providersByDetail = { overview: overviewProviders, full: [...overviewProviders, classProvider] };
+export type CalendarItemKind = keyof typeof providersByKind;
 
-export type CalendarDetail = keyof typeof providersByDetail;
-
-export const calendarItemTables = [categoryTable, ...providersByDetail.full.flatMap((provider) => provider.tables)];
+export function listCalendarItemTables(kind: CalendarItemKind): SQLiteTable[] {
+    return [categoryTable, ...providersByKind[kind].flatMap((provider) => provider.tables)];
+}
 
 export async function loadCategoriesById(orm: Orm): Promise<Map<string | null, Category>> {
     const categories = await listCategories(orm);
@@ -43,10 +42,10 @@ export async function listCalendarItems(
     orm: Orm,
     range: DayRange,
     { timeZone, hiddenCategoryNames, hiddenCalendarIds }: CalendarFilter,
-    detail: CalendarDetail
+    kind: CalendarItemKind
 ): Promise<CalendarItem[]> {
     const query = { range, timeZone, hiddenCalendarIds, categoriesById: await loadCategoriesById(orm) };
-    const itemLists = await Promise.all(providersByDetail[detail].map((provider) => provider.listItems(orm, query)));
+    const itemLists = await Promise.all(providersByKind[kind].map((provider) => provider.listItems(orm, query)));
     return itemLists
         .flat()
         .filter(({ calendarId }) => !hiddenCalendarIds.includes(calendarId))

@@ -43,7 +43,7 @@ describe('an exam on 26 January with a paper on the 29th', () => {
         const filter = { timeZone: 'America/Los_Angeles', hiddenCategoryNames: [], hiddenCalendarIds: [] };
 
         expect(
-            await runQuery((orm) => listCalendarItems(orm, getMonthRange('2027-01'), filter, 'overview'))
+            await runQuery((orm) => listCalendarItems(orm, getMonthRange('2027-01'), filter, 'events'))
         ).toMatchObject([
             { title: 'Finals', firstDay: '2027-01-26', allDay: true },
             { title: 'Physics · Finals', firstDay: '2027-01-29', startMinute: 540, endMinute: 630 }

@@ -2,7 +2,7 @@ import { getMonthRange } from '@/domain/dates/months';
 import { findCurrentTimetable, findNearestMeetingDay, getWeekLetter } from '@/domain/school/terms';
 import type { Period } from '@/schemas/school/period';
 import type { Timetable } from '@/schemas/school/timetable';
-import { type CalendarDetail, listCalendarItems } from '@/services/calendar/calendarItems';
+import { type CalendarItemKind, listCalendarItems } from '@/services/calendar/calendarItems';
 
 import { openTestDatabase } from '../../support/openTestDatabase';
 import { buildPeriod, buildTimetable } from '../../support/schoolBuilders';
@@ -40,12 +40,10 @@ describe('A and B weeks', () => {
 });
 
 describe('classes in the calendar', () => {
-    async function listClassDays(timetable: Timetable, period: Period, detail: CalendarDetail = 'full') {
+    async function listClassDays(timetable: Timetable, period: Period, kind: CalendarItemKind = 'classes') {
         const database = await openTestDatabase({ timetable: [timetable], period: [period] });
         const filter = { timeZone: 'UTC', hiddenCategoryNames: [], hiddenCalendarIds: [] };
-        const items = await database.runQuery((orm) =>
-            listCalendarItems(orm, getMonthRange('2027-01'), filter, detail)
-        );
+        const items = await database.runQuery((orm) => listCalendarItems(orm, getMonthRange('2027-01'), filter, kind));
         return items.map(({ firstDay }) => firstDay);
     }
 
@@ -68,7 +66,7 @@ describe('classes in the calendar', () => {
     });
 
     it('stay out of the month grid', async () => {
-        expect(await listClassDays(buildTimetable(), buildPeriod(), 'overview')).toEqual([]);
+        expect(await listClassDays(buildTimetable(), buildPeriod(), 'events')).toEqual([]);
     });
 });
 

@@ -48,7 +48,7 @@ describe('a shared event', () => {
         const filter = { timeZone: 'Pacific/Kiritimati', hiddenCategoryNames: [], hiddenCalendarIds: [] };
 
         const items = await peerPhone.database.runQuery((orm) =>
-            listCalendarItems(orm, { firstDay: '2027-01-15', lastDay: '2027-01-15' }, filter, 'overview')
+            listCalendarItems(orm, { firstDay: '2027-01-15', lastDay: '2027-01-15' }, filter, 'events')
         );
 
         expect(items).toMatchObject([{ title: 'Dinner', subtitle: 'Owner', startMinute: 0 }]);

@@ -1,59 +1,38 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { DiaryCard } from '@/components/diary/DiaryCard';
-import { DayLogs } from '@/components/log/DayLogs';
-import { DayNotes } from '@/components/notes/DayNotes';
-import { ReminderGroup } from '@/components/reminders/ReminderGroup';
 import { DayTasks } from '@/components/tasks/DayTasks';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useDayContent } from '@/hooks/calendar/useDayContent';
-import { useRecordEditor } from '@/hooks/records/useRecordEditor';
-import { buildEmptyDiaryEntry } from '@/schemas/diary/diaryEntry';
+import { useItemsWithClasses } from '@/hooks/calendar/useCalendarContent';
+import { useAssignmentDueItems } from '@/hooks/school/useAssignmentDueItems';
+import { useTasksOfDay } from '@/hooks/tasks/useTasks';
 import type { Day } from '@/schemas/fields';
 
 import { DayEvents } from './DayEvents';
-
-/** About as many rows as fill a phone's screen. */
-const FIRST_FRAME_ROW_COUNT = 9;
+import { DayRecords } from './DayRecords';
 
 /** Everything about one day. `day` is read once, so give the component a `key` that identifies it. */
 export function DayOverview({ day }: { day: Day }) {
-    const { t } = useTranslation();
-    const content = useDayContent(day);
-    const diaryEditor = useRecordEditor('diaryEntry', buildEmptyDiaryEntry(day));
-    const isLoaded = content !== undefined && diaryEditor.isLoaded;
-    const isPastFirstFrame = useDeferredValue(isLoaded, false);
+    const items = useItemsWithClasses({ firstDay: day, lastDay: day });
+    const tasks = useTasksOfDay(day);
+    const assignments = useAssignmentDueItems(day);
+    const hasShownPlans = useDeferredValue(Boolean(items && tasks && assignments), false);
 
-    if (!isLoaded) {
+    // The plans appear together, and the records then load below them, so that nothing on screen moves.
+    if (!items || !tasks || !assignments) {
         return null;
     }
-    const fillsScreen = content.items.length + content.tasks.length >= FIRST_FRAME_ROW_COUNT;
     return (
         <ScrollContent>
             <DayEvents
                 day={day}
-                items={content.items}
+                items={items}
             />
             <DayTasks
                 day={day}
-                tasks={content.tasks}
-                dueItems={content.assignments}
+                tasks={tasks}
+                dueItems={assignments}
             />
-            {(isPastFirstFrame || !fillsScreen) && (
-                <>
-                    <ReminderGroup
-                        title={t('reminders.title')}
-                        reminders={content.reminders}
-                    />
-                    <DayLogs
-                        day={day}
-                        entries={content.logEntries}
-                    />
-                    <DayNotes notes={content.notes} />
-                    <DiaryCard editor={diaryEditor} />
-                </>
-            )}
+            {hasShownPlans && <DayRecords day={day} />}
         </ScrollContent>
     );
 }

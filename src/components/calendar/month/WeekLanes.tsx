@@ -9,6 +9,9 @@ import { LaneItemLabel, LaneOverflowLabel } from '../LaneLabels';
 
 import type { MonthMetrics } from './monthMetrics';
 
+// Only react-native-web reads `inert`. The browser then skips the lanes when a swipe makes their page inert.
+const inertProps = { inert: true };
+
 interface WeekLanesProps {
     days: Day[];
     items: CalendarItem[];
@@ -30,7 +33,10 @@ export const WeekLanes = memo(function WeekLanes({ days, items, metrics }: WeekL
     }
 
     return (
-        <View style={styles.lanes}>
+        <View
+            {...inertProps}
+            style={styles.lanes}
+        >
             {laneItems.map(({ item, laneIndex, dayIndexes }) => (
                 <LaneItemLabel
                     key={item.key}

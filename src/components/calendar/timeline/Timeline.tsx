@@ -9,7 +9,7 @@ import { belongsInAllDayBand, layoutTimeline } from '@/domain/calendar/layoutTim
 import { formatHour } from '@/domain/dates/dateLabels';
 import { addDays, listDays } from '@/domain/dates/days';
 import { convertTimeToMinutes } from '@/domain/dates/times';
-import { useCalendarItems } from '@/hooks/calendar/useCalendarContent';
+import { useItemsWithClasses } from '@/hooks/calendar/useCalendarContent';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useAppServices } from '@/hooks/useAppServices';
@@ -39,7 +39,7 @@ export const Timeline = memo(function Timeline({ firstDay, dayCount, width, onOp
     const hasScrolled = useRef(false);
     const dayRange = { firstDay, lastDay: addDays(firstDay, dayCount - 1) };
     const days = listDays(dayRange);
-    const [bandItems, timedItems] = partition(useCalendarItems(dayRange, 'full'), belongsInAllDayBand);
+    const [bandItems, timedItems] = partition(useItemsWithClasses(dayRange), belongsInAllDayBand);
     const columnWidth = (width - HOUR_LABEL_WIDTH) / dayCount;
 
     function scrollToInitialHour() {

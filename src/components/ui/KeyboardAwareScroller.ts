@@ -1,0 +1,1 @@
+export { KeyboardAwareScrollView as KeyboardAwareScroller } from 'react-native-keyboard-controller';
