@@ -1,7 +1,8 @@
 import { type BrowserContext, chromium, expect, test } from '@playwright/test';
 
+import { downloadExport, pickRestoreFile } from '../../dev/browser/backupActions';
 import { getLaunchOptions } from '../../dev/browser/browserSettings';
-import { getButton } from '../../dev/browser/openApp';
+import { getButton, selectSettingsSection } from '../../dev/browser/openApp';
 import { PRODUCTION_URL, serveProductionExport } from '../support/serveProductionExport';
 
 let stopServer: () => void;
@@ -68,4 +69,16 @@ test('the app asks for persistent storage on first use', async () => {
     await page.getByRole('tab', { name: 'Notes' }).click();
 
     await expect(page.locator('body')).toHaveAttribute('data-persist-requested');
+});
+
+test('the production build reads its own export', async () => {
+    const page = await startBrowser('/settings');
+    await selectSettingsSection(page, 'Account and data');
+    await getButton(page, 'Export data').click();
+    const exportPath = await downloadExport(page);
+    await getButton(page, 'Done').click();
+
+    await pickRestoreFile(page, exportPath);
+
+    await expect(page.getByText('Already here')).toBeVisible();
 });

@@ -67,7 +67,7 @@ test('a stroke is on screen before the pen lifts', async ({ page }) => {
     await expect.poll(() => measureInkThickness(page, 0.1)).toBeGreaterThan(0);
 });
 
-test('a saved stroke reappears in the same place at another window size, and marks the day', async ({ page }) => {
+test('a saved stroke reappears at the same position at another window size', async ({ page }) => {
     await (await drawWithPen(page, 0.1)).liftPen();
     await page.getByText('Saved').waitFor();
 
@@ -75,7 +75,14 @@ test('a saved stroke reappears in the same place at another window size, and mar
     await page.reload();
 
     await expect.poll(() => measureInkThickness(page, 0.1)).toBeGreaterThan(0);
+});
+
+test('a saved stroke marks its day in the month', async ({ page }) => {
+    await (await drawWithPen(page, 0.1)).liftPen();
+    await page.getByText('Saved').waitFor();
+
     await getButton(page, 'Back').click();
+
     await expect(getButton(page, /^Thursday 14 January.*handwriting/i)).toBeVisible();
 });
 

@@ -123,10 +123,18 @@ describe('signing in', () => {
         expect(await screen.findByText(/^That code has expired/)).toBeOnTheScreen();
     });
 
+    it('offers no new code during the countdown', async () => {
+        await openSignIn();
+
+        await submitEmail();
+
+        expect(await screen.findByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
+    });
+
     it('sends a new code after the countdown', async () => {
         const { server, platform } = await openSignIn();
         await submitEmail();
-        expect(await screen.findByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
+        await screen.findByLabelText('Sign-in code');
 
         platform.clock.setClock({ currentTime: '09:42' });
         await pressButton('Send a new code');

@@ -88,21 +88,32 @@ describe('the production server', () => {
         expect(await exitCode).toBe(0);
     });
 
-    it('answers 503 while PostgreSQL is away, and recovers when it returns', async () => {
-        const proxy = await startDatabaseProxy(storage.databaseUrl);
-        cleanupSteps.push(proxy.stopProxy);
-        const { api } = await signInOverHttp(
-            await spawnServer({ DATABASE_URL: proxy.databaseUrl }),
-            'owner@example.com'
-        );
+    describe('an outage of PostgreSQL', () => {
+        async function startOutageDuringPush() {
+            const proxy = await startDatabaseProxy(storage.databaseUrl);
+            cleanupSteps.push(proxy.stopProxy);
+            const { api } = await signInOverHttp(
+                await spawnServer({ DATABASE_URL: proxy.databaseUrl }),
+                'owner@example.com'
+            );
+            const pushResult = await interruptPush(api, () => proxy.setAvailable(false));
+            return { api, proxy, pushResult };
+        }
 
-        expect(await interruptPush(api, () => proxy.setAvailable(false))).toMatchObject({
-            code: 'database_unavailable'
+        it('is answered with 503', async () => {
+            const { api, pushResult } = await startOutageDuringPush();
+
+            expect(pushResult).toMatchObject({ code: 'database_unavailable' });
+            await expect(api.get('/health')).rejects.toMatchObject({ code: 'database_unavailable' });
         });
-        await expect(api.get('/health')).rejects.toMatchObject({ code: 'database_unavailable' });
-        proxy.setAvailable(true);
 
-        expect(await pushRecord(api)).toMatchObject({ acceptedRecords: [{ version: 1 }] });
+        it('needs no restart once it ends', async () => {
+            const { api, proxy } = await startOutageDuringPush();
+
+            proxy.setAvailable(true);
+
+            expect(await pushRecord(api)).toMatchObject({ acceptedRecords: [{ version: 1 }] });
+        });
     });
 
     it('refuses to start without a required setting', async () => {

@@ -1,7 +1,7 @@
 import { buildAllDayPosition, type CalendarItem } from '@/domain/calendar/CalendarItem';
 import { type DayMarker, selectVisibleMarkers } from '@/domain/calendar/DayMarker';
 import { assignLanes } from '@/domain/calendar/assignLanes';
-import { belongsInAllDayBand, layoutTimeline } from '@/domain/calendar/layoutTimeline';
+import { belongsInAllDayBand, layOutTimeline } from '@/domain/calendar/layOutTimeline';
 
 const days = ['2027-01-11', '2027-01-12', '2027-01-13'];
 
@@ -75,9 +75,9 @@ it('never drops the handwriting marker for space', () => {
     expect(selectVisibleMarkers(markers, 2).map(({ kind }) => kind)).toEqual(['weight', 'ink']);
 });
 
-describe('layoutTimeline', () => {
+describe('layOutTimeline', () => {
     const listColumns = (items: CalendarItem[]) =>
-        layoutTimeline(items, '2027-01-11').map(
+        layOutTimeline(items, '2027-01-11').map(
             ({ columnIndex, columnCount }) => `${columnIndex + 1} of ${columnCount}`
         );
 
@@ -96,7 +96,7 @@ describe('layoutTimeline', () => {
     it('clips an overnight item to the day', () => {
         const item = { ...buildTimedItem(22, 2), firstDay: '2027-01-10' };
 
-        expect(layoutTimeline([item], '2027-01-11')).toMatchObject([{ startMinute: 0, endMinute: 120 }]);
+        expect(layOutTimeline([item], '2027-01-11')).toMatchObject([{ startMinute: 0, endMinute: 120 }]);
     });
 
     it.each([

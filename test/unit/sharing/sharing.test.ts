@@ -150,14 +150,24 @@ describe('a shared event', () => {
         expect(await listReceivedTitles(peerPhone)).toEqual(['Dinner', 'Late dinner']);
     });
 
-    it('is marked as rejected while it is too large, and sent once it is shortened', async () => {
+    async function shareOversizedEvent() {
         const { phone, shareItem, listServerShares } = await startDevices();
         const override = { ...event, notes: 'x'.repeat(200_000) };
         await phone.saveRecords('event', [
             { ...event, exceptions: times(6, () => ({ originalStart: event.start, override })) }
         ]);
         await shareItem(phone, 'event', event.id);
+        return { phone, listServerShares };
+    }
+
+    it('is marked as rejected while it is too large', async () => {
+        const { phone } = await shareOversizedEvent();
+
         expect(await phone.database.runQuery(listSharedItems)).toMatchObject([{ isRejected: true }]);
+    });
+
+    it('is sent once it is no longer too large', async () => {
+        const { phone, listServerShares } = await shareOversizedEvent();
 
         await phone.saveRecords('event', [event]);
         await phone.syncNow();
