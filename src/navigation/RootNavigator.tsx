@@ -1,6 +1,5 @@
 import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlobalCommands } from '@/components/app/GlobalCommands';
@@ -55,10 +54,13 @@ const linking = { prefixes: ['fernday://'], config: { initialRouteName: 'Home' }
 export function RootNavigator() {
     const { t } = useTranslation();
     const { mode, colors } = useTheme();
-    const navigationTheme = useMemo(() => {
-        const baseTheme = mode === 'dark' ? DarkTheme : DefaultTheme;
-        return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background, card: colors.surface } };
-    }, [mode, colors]);
+
+    const baseTheme = mode === 'dark' ? DarkTheme : DefaultTheme;
+    const navigationTheme = {
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background: colors.background, card: colors.surface }
+    };
+
     return (
         <Navigation
             theme={navigationTheme}

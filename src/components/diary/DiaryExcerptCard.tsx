@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DayPhotoStrip } from '@/components/log/photos/PhotoStrip';
 import { Card } from '@/components/ui/Card';
 import { IconSquare } from '@/components/ui/IconSquare';
+import { Subtitle } from '@/components/ui/Subtitle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
@@ -14,8 +15,8 @@ import { formatLongDay } from '@/domain/dates/dateLabels';
 import { useToday } from '@/hooks/useClock';
 import { joinDetails } from '@/lib/joinDetails';
 
-import { moodIcons } from './MoodPicker';
 import { moodColors } from './moodColors';
+import { moodIcons } from './MoodPicker';
 
 /** The start of an entry with its mood and that day's photos. */
 export function DiaryExcerptCard({ entry: { day, mood, excerpt }, detail }: { entry: DiaryExcerpt; detail?: string }) {
@@ -39,14 +40,7 @@ export function DiaryExcerptCard({ entry: { day, mood, excerpt }, detail }: { en
                     />
                     <View style={styles.titles}>
                         <Text weight="medium">{formatLongDay(day, today)}</Text>
-                        {subtitle ? (
-                            <Text
-                                variant="secondary"
-                                tone="textMuted"
-                            >
-                                {subtitle}
-                            </Text>
-                        ) : null}
+                        <Subtitle text={subtitle} />
                     </View>
                 </View>
                 {excerpt ? <Text numberOfLines={4}>{excerpt}</Text> : null}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ComponentProps, memo } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -36,7 +36,7 @@ function ReconnectNotice({ connection }: { connection: SourceConnection }) {
 }
 
 /** Notices above the calendar about problems with external calendars. */
-export const CalendarNotices = memo(function CalendarNotices() {
+export function CalendarNotices() {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { google } = useAppServices().externalCalendars.connections;
@@ -56,6 +56,6 @@ export const CalendarNotices = memo(function CalendarNotices() {
             )}
         </>
     );
-});
+}
 
 const styles = StyleSheet.create({ inset: { paddingHorizontal: 12, paddingBottom: spacing.tight } });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { Subtitle } from '@/components/ui/Subtitle';
 import { Text } from '@/components/ui/Text';
 import type { Connection } from '@protocol/sharing';
 
@@ -14,14 +15,7 @@ export function PersonLabel({ connection, subtitle }: { connection: Connection; 
             />
             <View style={styles.texts}>
                 <Text numberOfLines={2}>{connection.displayName}</Text>
-                {subtitle ? (
-                    <Text
-                        variant="secondary"
-                        tone="textMuted"
-                    >
-                        {subtitle}
-                    </Text>
-                ) : null}
+                <Subtitle text={subtitle} />
             </View>
         </>
     );

@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Row } from './Row';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 
 export interface ListRowProps {
@@ -63,14 +64,7 @@ export function ListRow({
             <View style={[styles.content, hasLargeText && styles.wrapped]}>
                 <View style={[styles.texts, hasLargeText && children ? styles.besideControl : null]}>
                     <Text tone={tone}>{title}</Text>
-                    {subtitle ? (
-                        <Text
-                            variant="secondary"
-                            tone="textMuted"
-                        >
-                            {subtitle}
-                        </Text>
-                    ) : null}
+                    <Subtitle text={subtitle} />
                 </View>
                 {value ? (
                     <Text

@@ -7,6 +7,7 @@ import { ColorDot } from './ColorDot';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 
 export interface Option<Value> {
@@ -64,14 +65,7 @@ export function OptionSheet<Value>({ title, options, selectedValue, onSelect, on
                         )}
                         <View style={styles.texts}>
                             <Text tone={isDestructive ? 'danger' : 'text'}>{label}</Text>
-                            {description && (
-                                <Text
-                                    variant="secondary"
-                                    tone="textMuted"
-                                >
-                                    {description}
-                                </Text>
-                            )}
+                            <Subtitle text={description} />
                         </View>
                         {value === selectedValue && (
                             <Icon

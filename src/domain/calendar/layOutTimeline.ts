@@ -29,7 +29,7 @@ function buildBlock(item: CalendarItem, day: Day): TimelineBlock {
 }
 
 /** Lays out the items of `day`. Blocks that overlap, directly or through others, share the width in columns. */
-export function layoutTimeline(items: CalendarItem[], day: Day): TimelineBlock[] {
+export function layOutTimeline(items: CalendarItem[], day: Day): TimelineBlock[] {
     const blocks = items
         .filter((item) => isDayInRange(day, item))
         .map((item) => buildBlock(item, day))

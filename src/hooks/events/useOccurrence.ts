@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { buildOccurrenceDraft } from '@/domain/events/recurrence/editSeries';
 import { findFirstOriginalStart } from '@/domain/events/recurrence/occurrences';
 import { useRecord } from '@/hooks/records/useRecord';
@@ -17,12 +15,11 @@ interface OpenedOccurrence {
 /** Returns undefined while loading and null when the occurrence does not exist. */
 export function useOccurrence({ id, start }: OccurrenceParams): OpenedOccurrence | null | undefined {
     const event = useRecord('event', id);
-    return useMemo(() => {
-        if (!event) {
-            return event;
-        }
-        const originalStart = start ?? findFirstOriginalStart(event) ?? event.start;
-        const draft = buildOccurrenceDraft(event, originalStart);
-        return draft && { event, originalStart, draft };
-    }, [event, start]);
+
+    if (!event) {
+        return event;
+    }
+    const originalStart = start ?? findFirstOriginalStart(event) ?? event.start;
+    const draft = buildOccurrenceDraft(event, originalStart);
+    return draft && { event, originalStart, draft };
 }

@@ -1,10 +1,8 @@
-import { useCallback } from 'react';
-
 import { useAppServices } from '@/hooks/useAppServices';
 import type { ConfirmationRequest } from '@/stores/overlayStore';
 
 /** Returns a function that opens a confirm dialog. */
 export function useRequestConfirmation(): (request: ConfirmationRequest) => void {
     const { overlayStore } = useAppServices();
-    return useCallback((confirmation) => overlayStore.setState({ confirmation }), [overlayStore]);
+    return (confirmation) => overlayStore.setState({ confirmation });
 }

@@ -42,6 +42,7 @@ export function PremiumScreen() {
     const offeredProducts = Array.isArray(products) && !isPremium ? products : [];
     const selectedProduct = offeredProducts.find(({ plan }) => plan === chosenPlan) ?? offeredProducts[0];
     const selectedPlan = selectedProduct?.plan;
+    const canRestore = !isPremium && (selectedPlan !== undefined || typeof products === 'string');
 
     const footer = (
         <ScreenFooter>
@@ -74,7 +75,7 @@ export function PremiumScreen() {
         <StackScreen
             leaveControl="close"
             actions={
-                selectedPlan && (
+                canRestore && (
                     <TextButton
                         label={t('premium.restore')}
                         isDisabled={isPending}

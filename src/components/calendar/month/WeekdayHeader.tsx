@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -9,7 +8,7 @@ import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { WEEK_NUMBER_WIDTH } from './monthMetrics';
 
-export const WeekdayHeader = memo(function WeekdayHeader() {
+export function WeekdayHeader() {
     const styles = useStyles();
     const weekStart = useSetting('weekStart');
     const showWeekNumbers = useSetting('showWeekNumbers');
@@ -31,7 +30,7 @@ export const WeekdayHeader = memo(function WeekdayHeader() {
             ))}
         </View>
     );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
     row: { flexDirection: 'row', paddingVertical: 5, borderBottomWidth: 1, borderBottomColor: colors.border },

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/layout';
-import { belongsInAllDayBand, layoutTimeline } from '@/domain/calendar/layoutTimeline';
+import { belongsInAllDayBand, layOutTimeline } from '@/domain/calendar/layOutTimeline';
 import { formatHour } from '@/domain/dates/dateLabels';
 import { addDays, listDays } from '@/domain/dates/days';
 import { convertTimeToMinutes } from '@/domain/dates/times';
@@ -91,7 +91,7 @@ export const Timeline = memo(function Timeline({ firstDay, dayCount, width, onOp
                         <TimelineColumn
                             key={day}
                             day={day}
-                            blocks={layoutTimeline(timedItems, day)}
+                            blocks={layOutTimeline(timedItems, day)}
                             width={columnWidth}
                         />
                     ))}

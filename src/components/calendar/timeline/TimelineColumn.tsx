@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 
 import { MINUTES_PER_HOUR } from '@/constants/time';
-import type { TimelineBlock } from '@/domain/calendar/layoutTimeline';
+import type { TimelineBlock } from '@/domain/calendar/layOutTimeline';
 import { formatLongDay } from '@/domain/dates/dateLabels';
 import { convertMinutesToTime, convertTimeToMinutes } from '@/domain/dates/times';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';

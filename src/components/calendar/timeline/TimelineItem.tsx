@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/layout';
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { textVariants } from '@/constants/typography';
-import type { TimelineBlock } from '@/domain/calendar/layoutTimeline';
+import type { TimelineBlock } from '@/domain/calendar/layOutTimeline';
 import { convertMinutesToTime } from '@/domain/dates/times';
 import { useTimeFormatter } from '@/hooks/settings/useTimeFormatter';
 import { useFontScale } from '@/hooks/ui/useFontScale';

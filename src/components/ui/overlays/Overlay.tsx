@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { ANIMATION_DURATION_MS } from '@/constants/layout';
@@ -38,6 +38,7 @@ export function Overlay({ onDismiss, children }: { onDismiss: () => void; childr
             >
                 <Animated.View
                     entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+                    exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
                     style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
                 >
                     <Pressable

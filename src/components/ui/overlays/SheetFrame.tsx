@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '@/constants/layout';
+import { ANIMATION_DURATION_MS, radii, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { IsInsideSheetContext } from '../TextInput';
@@ -20,33 +21,38 @@ export function SheetFrame({ label, canDragToClose, onClose, children }: SheetFr
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     return (
-        <BottomSheet
-            // By default the sheet is a single accessibility element, which hides its content on iOS.
-            accessible={false}
-            accessibilityRole="none"
-            accessibilityLabel={null}
-            enablePanDownToClose={canDragToClose}
-            // Only the handle drags, so that picker wheels and sortable lists keep their gestures.
-            enableContentPanningGesture={false}
-            // Over-drag pads the sheet below the screen, and a browser scrolls that padding into view on focus.
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            keyboardBlurBehavior="restore"
-            topInset={insets.top + spacing.gutter}
-            onClose={onClose}
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHandle}
+        <Animated.View
+            exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
+            style={styles.container}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View
-                    role="dialog"
-                    aria-label={label}
-                    style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
-                >
-                    <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-                </View>
-            </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheet
+                // By default the sheet is a single accessibility element, which hides its content on iOS.
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                enablePanDownToClose={canDragToClose}
+                // Only the handle drags, so that picker wheels and sortable lists keep their gestures.
+                enableContentPanningGesture={false}
+                // Over-drag pads the sheet below the screen, and a browser scrolls that padding into view on focus.
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
+                keyboardBlurBehavior="restore"
+                topInset={insets.top + spacing.gutter}
+                onClose={onClose}
+                backgroundComponent={SheetBackground}
+                handleComponent={SheetHandle}
+            >
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                    <View
+                        role="dialog"
+                        aria-label={label}
+                        style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
+                    >
+                        <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+                    </View>
+                </BottomSheetScrollView>
+            </BottomSheet>
+        </Animated.View>
     );
 }
 
@@ -59,6 +65,7 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+    container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     background: {
         position: 'absolute',
         inset: 0,
