@@ -7,15 +7,15 @@ import { IncomingLinkHandler } from '@/components/app/IncomingLinkHandler';
 import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { useTheme } from '@/hooks/ui/useTheme';
 
-import { accountScreens } from './accountScreens';
 import { HomeDrawer } from './HomeDrawer';
+import { stackPresentation, StackScene } from './StackScene';
+import { accountScreens } from './accountScreens';
 import { logScreens } from './logScreens';
 import { noteScreens } from './noteScreens';
 import { plannerScreens } from './plannerScreens';
 import { premiumScreens } from './premiumScreens';
 import { reminderScreens } from './reminderScreens';
 import { schoolScreens } from './schoolScreens';
-import { stackPresentation, StackScene } from './StackScene';
 
 const RootStack = createNativeStackNavigator({
     // From iOS 26 a swipe anywhere goes back by default, which would take swipes from pagers and the ink canvas.

@@ -3,8 +3,8 @@ import { Linking, Platform } from 'react-native';
 
 import type { LocalEvent } from '@/schemas/events/event';
 
-import { buildEvent } from '../support/builders';
 import { buildIcsFile } from '../support/buildIcsFile';
+import { buildEvent } from '../support/builders';
 import { enterText, pickValue, pressButton, pressControl, setSwitch } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 

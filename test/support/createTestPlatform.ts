@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { convertLocalToInstant } from '@/domain/dates/timeZones';
+import type { PlatformServices } from '@/platform/PlatformServices';
 import type { AppConfig } from '@/platform/config/AppConfig';
 import type { LocalePreferences } from '@/platform/locale/LocalePreferences';
 import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
-import type { PlatformServices } from '@/platform/PlatformServices';
 import type { Day, Instant, Time } from '@/schemas/fields';
 import type { WidgetSnapshot } from '@/schemas/widgets/widgetSnapshot';
 

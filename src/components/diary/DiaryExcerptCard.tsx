@@ -15,8 +15,8 @@ import { formatLongDay } from '@/domain/dates/dateLabels';
 import { useToday } from '@/hooks/useClock';
 import { joinDetails } from '@/lib/joinDetails';
 
-import { moodColors } from './moodColors';
 import { moodIcons } from './MoodPicker';
+import { moodColors } from './moodColors';
 
 /** The start of an entry with its mood and that day's photos. */
 export function DiaryExcerptCard({ entry: { day, mood, excerpt }, detail }: { entry: DiaryExcerpt; detail?: string }) {

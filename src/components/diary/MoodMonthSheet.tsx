@@ -18,8 +18,8 @@ import { getTint } from '@/lib/colors';
 import type { Mood } from '@/schemas/diary/diaryEntry';
 import type { Day } from '@/schemas/fields';
 
-import { moodColors } from './moodColors';
 import { moodIcons } from './MoodPicker';
+import { moodColors } from './moodColors';
 
 interface MoodMonthSheetProps {
     month: Month;

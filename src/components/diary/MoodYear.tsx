@@ -16,10 +16,10 @@ import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useToday } from '@/hooks/useClock';
 import { moods } from '@/schemas/diary/diaryEntry';
 
-import { moodColors } from './moodColors';
 import { MoodMonthRow } from './MoodMonthRow';
 import { MoodMonthSheet } from './MoodMonthSheet';
 import { moodIcons } from './MoodPicker';
+import { moodColors } from './moodColors';
 
 export function MoodYear() {
     const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { DrawerToggle } from '@/components/app/DrawerRows';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
-import { formatCalendarName } from '@/domain/externalCalendars/formatCalendarName';
 import { useCalendarVisibility } from '@/hooks/calendar/useCalendarVisibility';
 import { useExternalCalendars } from '@/hooks/externalCalendars/useExternalCalendars';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { formatCalendarName } from '@/services/externalCalendars/formatCalendarName';
 
 export function CalendarToggle({ calendarId, label, color }: { calendarId: string; label: string; color: string }) {
     const { isVisible, toggleVisibility } = useCalendarVisibility(calendarId);

@@ -10,10 +10,10 @@ import { useLogColor } from '@/hooks/log/useLogColor';
 import type { Day } from '@/schemas/fields';
 import type { LogEntry } from '@/schemas/log/logEntry';
 
+import { QuickAddLog } from './QuickAddLog';
 import { LogEntrySheet } from './form/LogEntrySheet';
 import { logTypeViews } from './logTypeViews';
 import { PhotoStrip } from './photos/PhotoStrip';
-import { QuickAddLog } from './QuickAddLog';
 
 /** The log section of the Day page: a chip per entry, then the photos. */
 export function DayLogs({ day, entries }: { day: Day; entries: LogEntry[] }) {

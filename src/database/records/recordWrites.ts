@@ -8,8 +8,8 @@ import type { Transaction } from '../Database';
 
 import { findRecords, findSyncStates } from './recordReads';
 import { type StoredRecord, storeRecords } from './storeRecords';
-import { type RecordOf, type RecordType, syncedTables } from './syncedTables';
 import { buildInitialSyncState, type SyncState } from './syncStateTable';
+import { type RecordOf, type RecordType, syncedTables } from './syncedTables';
 
 export function appendLocalWrite(transaction: Transaction, syncState: SyncState, deleted: boolean): SyncState {
     return {

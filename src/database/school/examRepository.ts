@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
-import { saveFormValues } from '@/database/records/recordWrites';
+import { saveFormValues, deleteRecords, saveRecords, updateRecord } from '@/database/records/recordWrites';
 import type { DayRange } from '@/domain/dates/days';
 import { getCountdownDay } from '@/domain/school/exams';
 import type { Day } from '@/schemas/fields';
@@ -11,7 +11,6 @@ import type { Exam, ExamItem, ExamWithPapers } from '@/schemas/school/exam';
 
 import type { Orm, Transaction } from '../Database';
 import { findRecord } from '../records/recordReads';
-import { deleteRecords, saveRecords, updateRecord } from '../records/recordWrites';
 
 import { examPaperTable, examTable } from './schoolTables';
 

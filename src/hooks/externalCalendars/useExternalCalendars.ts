@@ -10,7 +10,6 @@ import {
 } from '@/database/externalCalendars/externalTables';
 import { listExternalWrites } from '@/database/externalCalendars/externalWriteRepository';
 import { LOCAL_CALENDAR_ID } from '@/domain/calendar/CalendarItem';
-import { formatCalendarName } from '@/domain/externalCalendars/formatCalendarName';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -20,6 +19,7 @@ import {
     type ExternalEventReference,
     findDisplayedEvent
 } from '@/services/externalCalendars/externalEvents';
+import { formatCalendarName } from '@/services/externalCalendars/formatCalendarName';
 
 export function useExternalCalendars(): ExternalCalendar[] | undefined {
     return useDatabaseQuery({

@@ -9,7 +9,6 @@ import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { formatCalendarName } from '@/domain/externalCalendars/formatCalendarName';
 import { useExternalEvent } from '@/hooks/externalCalendars/useExternalCalendars';
 import { useDatabaseWrite } from '@/hooks/records/useDatabaseWrite';
 import { useCategory } from '@/hooks/settings/useCategories';
@@ -24,6 +23,7 @@ import {
     isEventEditable
 } from '@/services/externalCalendars/externalEvents';
 import { deleteExternalEvent } from '@/services/externalCalendars/externalEventWrites';
+import { formatCalendarName } from '@/services/externalCalendars/formatCalendarName';
 
 export function ExternalEventScreen({ route: { params } }: StaticScreenProps<ExternalEventReference>) {
     const { t } = useTranslation();

@@ -13,9 +13,9 @@ import { logError } from '@/lib/logError';
 import type { AreaServices, CoreServices } from '@/services/CoreServices';
 import type { JobQueue } from '@/services/sync/jobs/JobQueue';
 
-import { createGoogleCalendarSource } from './google/createGoogleCalendarSource';
-import { createGoogleSession, type GoogleSession } from './google/GoogleSession';
 import { loadSourceConnection, reportSourceFailure, type SourceConnection } from './SourceConnection';
+import { createGoogleSession, type GoogleSession } from './google/GoogleSession';
+import { createGoogleCalendarSource } from './google/createGoogleCalendarSource';
 
 const WRITE_JOB = 'writeExternalEvent';
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;

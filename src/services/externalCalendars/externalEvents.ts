@@ -14,8 +14,8 @@ import { listExternalWrites } from '@/database/externalCalendars/externalWriteRe
 import { addDays, type DayRange, doRangesOverlap } from '@/domain/dates/days';
 import { getEventPosition } from '@/domain/events/getEventPosition';
 import { buildDetailsAt } from '@/domain/events/recurrence/occurrences';
-import { applyPendingWrite, type CachedEvent } from '@/domain/externalCalendars/applyPendingWrite';
 import { getEventKey } from '@/domain/externalCalendars/ExternalEvent';
+import { applyPendingWrite, type CachedEvent } from '@/domain/externalCalendars/applyPendingWrite';
 import { removeDuplicateEvents } from '@/domain/externalCalendars/removeDuplicateEvents';
 import { i18n } from '@/lib/i18n';
 import { joinDetails } from '@/lib/joinDetails';

@@ -3,14 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailPane } from '@/components/ui/DetailPane';
 import { IconButton } from '@/components/ui/IconButton';
-import { MINUTE_MS } from '@/constants/time';
 import { formatLongDay } from '@/domain/dates/dateLabels';
 import { useToday } from '@/hooks/useClock';
 
 import { DayPager, type DayPagerProps } from './DayPager';
-
-/** A pause in writing that is shorter than this does not end it. */
-const WRITING_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** The Day page beside the calendar. */
 export function DayPane({ day, segment, onDayChange, onSegmentChange }: DayPagerProps) {
