@@ -13,7 +13,7 @@ import { sizes, spacing } from '@/constants/layout';
 import type { CalendarItem } from '@/domain/calendar/CalendarItem';
 import { findRelativeDayName, formatDate, formatLongDay } from '@/domain/dates/dateLabels';
 import { addDays, type DayRange, isDayInRange, listDays } from '@/domain/dates/days';
-import { useCalendarItems } from '@/hooks/calendar/useCalendarContent';
+import { useCalendarItems } from '@/hooks/calendar/useCalendarItems';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';

@@ -16,7 +16,7 @@ interface FloatingControlsProps {
 /** The toast and the add button, side by side at the bottom of a screen. */
 export function FloatingControls({ addButton, isAddButtonInRail, bottomInset = 0 }: FloatingControlsProps) {
     const isFocused = useIsFocused();
-    useCommands({ newItem: addButton?.onPress }, isFocused);
+    useCommands({ newItem: addButton?.onPress });
     return (
         <View style={[styles.controls, { bottom: bottomInset + 12 }]}>
             <View style={styles.toast}>{isFocused && <ToastOutlet position="bottom" />}</View>

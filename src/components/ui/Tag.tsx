@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -9,20 +9,26 @@ import { Text } from './Text';
 export function Tag({ label, color }: { label: string; color: string }) {
     const tint = getTint(useTheme(), color);
     return (
-        <View style={[styles.tag, { backgroundColor: tint.background }]}>
-            <Text
-                isCompact
-                numberOfLines={1}
-                variant="caption"
-                weight="medium"
-                color={tint.foreground}
-            >
-                {label}
-            </Text>
-        </View>
+        <Text
+            isCompact
+            numberOfLines={1}
+            variant="caption"
+            weight="medium"
+            color={tint.foreground}
+            style={[styles.tag, { backgroundColor: tint.background }]}
+        >
+            {label}
+        </Text>
     );
 }
 
 const styles = StyleSheet.create({
-    tag: { maxWidth: 140, paddingHorizontal: spacing.small, paddingVertical: 2, borderRadius: radii.tag }
+    tag: {
+        maxWidth: 140,
+        flexShrink: 0,
+        overflow: 'hidden',
+        paddingHorizontal: spacing.small,
+        paddingVertical: 2,
+        borderRadius: radii.tag
+    }
 });

@@ -1,7 +1,6 @@
 import {
     and,
     between,
-    count,
     desc,
     eq,
     getTableColumns,
@@ -60,8 +59,15 @@ function selectTasks(orm: Orm, condition: SQL | undefined, filter: TaskFilter) {
 // Two devices can assign the same order; the id breaks the tie identically on both.
 const orderWithinDay = [taskTable.order, taskTable.id];
 
-export function listTasksOfDay(orm: Orm, day: Day, filter: TaskFilter = {}): Promise<Task[]> {
-    return selectTasks(orm, eq(taskTable.day, day), filter).orderBy(...orderWithinDay);
+export function listTasksInRange(orm: Orm, { firstDay, lastDay }: DayRange, filter: TaskFilter = {}): Promise<Task[]> {
+    return selectTasks(orm, between(taskTable.day, firstDay, lastDay), filter).orderBy(
+        taskTable.day,
+        ...orderWithinDay
+    );
+}
+
+export function listTasksOfDay(orm: Orm, day: Day): Promise<Task[]> {
+    return listTasksInRange(orm, { firstDay: day, lastDay: day });
 }
 
 /** Returns the undone tasks before `today`, the most recent day first. */
@@ -75,25 +81,6 @@ export function listUpcomingTasks(orm: Orm, today: Day, filter: TaskFilter, limi
     return selectTasks(orm, gt(taskTable.day, today), filter)
         .orderBy(taskTable.day, ...orderWithinDay)
         .limit(limit);
-}
-
-export async function countUndoneTasksByDay(
-    orm: Orm,
-    range: DayRange,
-    filter: TaskFilter
-): Promise<Record<Day, number>> {
-    const rows = await orm
-        .select({ day: taskTable.day, taskCount: count() })
-        .from(taskTable)
-        .where(
-            and(
-                eq(taskTable.done, false),
-                between(taskTable.day, range.firstDay, range.lastDay),
-                matchFilter(orm, filter)
-            )
-        )
-        .groupBy(taskTable.day);
-    return Object.fromEntries(rows.map(({ day, taskCount }) => [day, taskCount]));
 }
 
 async function getNextOrder(orm: Orm, day: Day): Promise<number> {

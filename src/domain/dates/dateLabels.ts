@@ -55,10 +55,13 @@ export function formatMonth(month: Month): string {
     return dayjs(month).format(i18n.t('dates.formats.month'));
 }
 
+const applyWeekdayFormat = memoize(
+    (weekday: number, format: string) => dayjs(0).isoWeekday(weekday).format(format),
+    (weekday, format) => weekday + format
+);
+
 export function formatWeekday(weekday: number, length: 'long' | 'short' | 'initial' = 'long'): string {
-    const name = dayjs(0)
-        .isoWeekday(weekday)
-        .format(length === 'long' ? 'dddd' : 'ddd');
+    const name = applyWeekdayFormat(weekday, length === 'long' ? 'dddd' : 'ddd');
     return length === 'initial' ? name.charAt(0) : name;
 }
 

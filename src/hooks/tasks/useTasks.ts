@@ -1,12 +1,14 @@
 import groupBy from 'lodash/groupBy';
 
 import { categoryTable } from '@/database/settings/categoryTable';
-import { listOverdueTasks, listTasksOfDay, listUpcomingTasks } from '@/database/tasks/taskRepository';
+import { listOverdueTasks, listTasksInRange, listUpcomingTasks } from '@/database/tasks/taskRepository';
 import { taskTable } from '@/database/tasks/taskTable';
+import type { DayRange } from '@/domain/dates/days';
 import { useDatabaseQuery } from '@/hooks/records/useDatabaseQuery';
 import { usePagedQuery } from '@/hooks/records/usePagedQuery';
 import { useReminderDueItems } from '@/hooks/reminders/useReminderDueItems';
-import { useAssignmentDueItems } from '@/hooks/school/useAssignmentDueItems';
+import { useAssignmentItemBuilder } from '@/hooks/school/useAssignmentItemBuilder';
+import { useAssignments } from '@/hooks/school/useAssignments';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useLayout } from '@/hooks/ui/useLayout';
 import { useToday } from '@/hooks/useClock';
@@ -27,12 +29,12 @@ export interface TaskGroup {
     dueItems: DueItem[];
 }
 
-export function useTasksOfDay(day: Day, categoryId?: string): Task[] | undefined {
+export function useTasksInRange(range: DayRange, categoryId?: string): Task[] | undefined {
     const filter = { categoryId, hiddenCategoryNames: useSetting('hiddenCategoryNames') };
     return useDatabaseQuery({
-        queryKey: ['tasksOfDay', day, filter],
+        queryKey: ['tasksInRange', range, filter],
         tables,
-        query: (orm) => listTasksOfDay(orm, day, filter),
+        query: (orm) => listTasksInRange(orm, range, filter),
         keepsPreviousResult: true
     });
 }
@@ -40,7 +42,7 @@ export function useTasksOfDay(day: Day, categoryId?: string): Task[] | undefined
 /** Returns the groups of the Tasks tab: Today, Overdue if it has items, then each upcoming day that has items. */
 export function useTaskGroups(categoryId: string | undefined) {
     const today = useToday();
-    const todayTasks = useTasksOfDay(today, categoryId);
+    const todayTasks = useTasksInRange({ firstDay: today, lastDay: today }, categoryId);
     const filter = { categoryId, hiddenCategoryNames: useSetting('hiddenCategoryNames') };
     const overdue = usePagedQuery({
         queryKey: ['overdueTasks', today, filter],
@@ -54,14 +56,15 @@ export function useTaskGroups(categoryId: string | undefined) {
         pageSize: UPCOMING_PAGE_SIZE,
         query: (orm, limit) => listUpcomingTasks(orm, today, filter, limit)
     });
-    const assignments = useAssignmentDueItems();
+    const assignments = useAssignments();
+    const buildAssignmentItem = useAssignmentItemBuilder();
     const reminders = useReminderDueItems();
     const { hasTwoPanes } = useLayout();
 
     const groups: TaskGroup[] = [];
     if (todayTasks && overdue.items && upcoming.items && assignments && reminders) {
         // Due items have no task category, and a second pane lists the reminders itself.
-        const dueItems = categoryId ? [] : [...assignments, ...(hasTwoPanes ? [] : reminders)];
+        const dueItems = categoryId ? [] : [...assignments.map(buildAssignmentItem), ...(hasTwoPanes ? [] : reminders)];
         const dueItemsByDay = groupBy(dueItems, 'day');
         groups.push({ day: today, tasks: todayTasks, dueItems: dueItemsByDay[today] ?? [] });
 

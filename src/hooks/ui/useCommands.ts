@@ -1,13 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
 
 import { useAppServices } from '@/hooks/useAppServices';
 import type { Command } from '@protocol/commands';
 
-/** Runs `handlers` for keyboard and menu commands while `isEnabled` and no sheet or dialog is open. */
-export function useCommands(handlers: Partial<Record<Command, () => void>>, isEnabled = true): void {
+/** Runs `handlers` for keyboard and menu commands, unless another screen, a sheet or a dialog covers the caller. */
+export function useCommands(handlers: Partial<Record<Command, () => void>>): void {
     const { platform, overlayStore } = useAppServices();
+    const navigation = useContext(NavigationContext);
     const handleCommand = useEffectEvent((command: Command) => {
-        if (isEnabled && overlayStore.getState().overlayIds.length === 0) {
+        if (navigation?.isFocused() !== false && overlayStore.getState().overlayIds.length === 0) {
             handlers[command]?.();
         }
     });

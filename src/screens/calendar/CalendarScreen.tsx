@@ -1,14 +1,14 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarPages } from '@/components/calendar/CalendarPages';
-import { ModePill } from '@/components/calendar/ModePill';
-import { MonthTitle } from '@/components/calendar/MonthTitle';
-import { TodayButton } from '@/components/calendar/TodayButton';
 import type { DaySegment } from '@/components/calendar/day/DayPager';
 import { DayPane } from '@/components/calendar/day/DayPane';
+import { ModePill } from '@/components/calendar/ModePill';
+import { MonthTitle } from '@/components/calendar/MonthTitle';
 import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
+import { TodayButton } from '@/components/calendar/TodayButton';
 import { CalendarNotices } from '@/components/externalCalendars/CalendarNotices';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { SearchButton } from '@/components/search/SearchButton';
@@ -42,7 +42,7 @@ export function CalendarScreen() {
         showMonth(month);
         updateSettings({ calendarMode: 'month' });
     }
-    useCommands({ today: cursor.showToday, previous: () => stepPeriod(-1), next: () => stepPeriod(1) }, useIsFocused());
+    useCommands({ today: cursor.showToday, previous: () => stepPeriod(-1), next: () => stepPeriod(1) });
 
     // A rotation that removes the second pane keeps its page open, as a screen.
     const keepPageOpen = useEffectEvent(() => {

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,15 +23,12 @@ export function DayScreen({ route: { params } }: StaticScreenProps<DayParams>) {
     const setParams = useSetRouteParams<DayParams>();
     const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
     const stepDay = (step: number) => setParams({ day: addDays(params.day, step) });
-    useCommands(
-        {
-            newItem: () => setIsQuickAddOpen(true),
-            today: () => setParams({ day: today }),
-            previous: () => stepDay(-1),
-            next: () => stepDay(1)
-        },
-        useIsFocused()
-    );
+    useCommands({
+        newItem: () => setIsQuickAddOpen(true),
+        today: () => setParams({ day: today }),
+        previous: () => stepDay(-1),
+        next: () => stepDay(1)
+    });
     if (!daySchema.safeParse(params.day).success) {
         return <NotFoundScreen />;
     }

@@ -13,7 +13,7 @@ import type { Period } from '@/schemas/school/period';
 
 import type { CalendarItemProvider } from '../calendar/CalendarItemProvider';
 
-function buildClassItem(period: Period, day: Day, categoryName: string | null): CalendarItem {
+function buildClassItem(period: Period, day: Day, labels: Pick<CalendarItem, 'tag' | 'categoryName'>): CalendarItem {
     return {
         allDay: false,
         firstDay: day,
@@ -24,8 +24,7 @@ function buildClassItem(period: Period, day: Day, categoryName: string | null): 
         title: period.subject,
         subtitle: joinDetails(period.room, period.teacher),
         color: period.color,
-        tag: i18n.t('school.period.tag'),
-        categoryName,
+        ...labels,
         calendarId: LOCAL_CALENDAR_ID,
         path: `/periods/${period.id}?day=${day}`
     };
@@ -34,15 +33,16 @@ function buildClassItem(period: Period, day: Day, categoryName: string | null): 
 export const classProvider: CalendarItemProvider = {
     tables: [timetableTable, periodTable],
     async listItems(orm, { range, categoriesById }) {
-        const categoryName = categoriesById.get(SCHOOL_CATEGORY_ID)?.name ?? null;
+        const labels = {
+            tag: i18n.t('school.period.tag'),
+            categoryName: categoriesById.get(SCHOOL_CATEGORY_ID)?.name ?? null
+        };
         const items: CalendarItem[] = [];
         for (const timetable of await listTimetablesInRange(orm, range)) {
             const periods = await listPeriods(orm, timetable.id);
             for (const day of listDays(range)) {
                 items.push(
-                    ...listPeriodsOnDay(timetable, periods, day).map((period) =>
-                        buildClassItem(period, day, categoryName)
-                    )
+                    ...listPeriodsOnDay(timetable, periods, day).map((period) => buildClassItem(period, day, labels))
                 );
             }
         }

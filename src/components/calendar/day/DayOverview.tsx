@@ -2,9 +2,8 @@ import { useDeferredValue } from 'react';
 
 import { DayTasks } from '@/components/tasks/DayTasks';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useItemsWithClasses } from '@/hooks/calendar/useCalendarContent';
-import { useAssignmentDueItems } from '@/hooks/school/useAssignmentDueItems';
-import { useTasksOfDay } from '@/hooks/tasks/useTasks';
+import { getMonth } from '@/domain/dates/months';
+import { selectItemsInRange, useMonthPlans } from '@/hooks/calendar/useMonthPlans';
 import type { Day } from '@/schemas/fields';
 
 import { DayEvents } from './DayEvents';
@@ -12,25 +11,23 @@ import { DayRecords } from './DayRecords';
 
 /** Everything about one day. `day` is read once, so give the component a `key` that identifies it. */
 export function DayOverview({ day }: { day: Day }) {
-    const items = useItemsWithClasses({ firstDay: day, lastDay: day });
-    const tasks = useTasksOfDay(day);
-    const assignments = useAssignmentDueItems(day);
-    const hasShownPlans = useDeferredValue(Boolean(items && tasks && assignments), false);
+    const plans = useMonthPlans(getMonth(day));
+    // The records load after the plans are on screen, and appear below them, so nothing moves.
+    const hasShownPlans = useDeferredValue(plans !== undefined, false);
 
-    // The plans appear together, and the records then load below them, so that nothing on screen moves.
-    if (!items || !tasks || !assignments) {
+    if (!plans) {
         return null;
     }
     return (
         <ScrollContent>
             <DayEvents
                 day={day}
-                items={items}
+                items={selectItemsInRange(plans, { firstDay: day, lastDay: day })}
             />
             <DayTasks
                 day={day}
-                tasks={tasks}
-                dueItems={assignments}
+                tasks={plans.tasks.filter((task) => task.day === day)}
+                assignments={plans.assignments.filter(({ due }) => due === day)}
             />
             {hasShownPlans && <DayRecords day={day} />}
         </ScrollContent>

@@ -4,13 +4,13 @@ import { memo, useMemo } from 'react';
 import { DAYS_PER_WEEK } from '@/constants/time';
 import { listDays } from '@/domain/dates/days';
 import { getMonthGridRange, type Month } from '@/domain/dates/months';
-import { type MonthContent, useMonthContent } from '@/hooks/calendar/useCalendarContent';
+import { type MonthContent, useMonthContent } from '@/hooks/calendar/useMonthContent';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Day } from '@/schemas/fields';
 
-import { MonthWeek } from './MonthWeek';
 import { calculateMonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
+import { MonthWeek } from './MonthWeek';
 
 const emptyContent: MonthContent = { items: [], undoneTaskCounts: {}, markersByDay: {} };
 
@@ -28,7 +28,7 @@ export const MonthGrid = memo(function MonthGrid({ month, width, height, selecte
     const { compactFontScale } = useFontScale();
     const range = useMemo(() => getMonthGridRange(month, weekStart), [month, weekStart]);
     const weeks = useMemo(() => chunk(listDays(range), DAYS_PER_WEEK), [range]);
-    const content = useMonthContent(range) ?? emptyContent;
+    const content = useMonthContent(month, range) ?? emptyContent;
 
     const cellWidth = (width - (showWeekNumbers ? WEEK_NUMBER_WIDTH : 0)) / DAYS_PER_WEEK;
     const cellHeight = height / weeks.length;

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { getWeekNumber, isDayInRange } from '@/domain/dates/days';
 import { getMonth, type Month } from '@/domain/dates/months';
-import type { MonthContent } from '@/hooks/calendar/useCalendarContent';
+import type { MonthContent } from '@/hooks/calendar/useMonthContent';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 
 import { MonthCell } from './MonthCell';
-import { WeekLanes } from './WeekLanes';
 import { type MonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
+import { WeekLanes } from './WeekLanes';
 
 interface MonthWeekProps {
     month: Month;

@@ -8,8 +8,9 @@ import { sizes } from '@/constants/layout';
 import { belongsInAllDayBand, layOutTimeline } from '@/domain/calendar/layOutTimeline';
 import { formatHour } from '@/domain/dates/dateLabels';
 import { addDays, listDays } from '@/domain/dates/days';
+import { getMonth } from '@/domain/dates/months';
 import { convertTimeToMinutes } from '@/domain/dates/times';
-import { useItemsWithClasses } from '@/hooks/calendar/useCalendarContent';
+import { selectItemsInRange, useMonthPlans } from '@/hooks/calendar/useMonthPlans';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useAppServices } from '@/hooks/useAppServices';
@@ -37,9 +38,10 @@ export const Timeline = memo(function Timeline({ firstDay, dayCount, width, onOp
     const { clockStore } = useAppServices();
     const scrollRef = useRef<ScrollView>(null);
     const hasScrolled = useRef(false);
+    const plans = useMonthPlans(getMonth(firstDay));
     const dayRange = { firstDay, lastDay: addDays(firstDay, dayCount - 1) };
     const days = listDays(dayRange);
-    const [bandItems, timedItems] = partition(useItemsWithClasses(dayRange), belongsInAllDayBand);
+    const [bandItems, timedItems] = partition(plans && selectItemsInRange(plans, dayRange), belongsInAllDayBand);
     const columnWidth = (width - HOUR_LABEL_WIDTH) / dayCount;
 
     function scrollToInitialHour() {

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
 import { getYearRange, listMonthsOfYear, type Month } from '@/domain/dates/months';
-import { useBusyDayColors } from '@/hooks/calendar/useCalendarContent';
+import { useBusyDayColors } from '@/hooks/calendar/useCalendarItems';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 
 import { MonthThumbnail } from './MonthThumbnail';
