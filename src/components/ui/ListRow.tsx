@@ -88,9 +88,9 @@ export function ListRow({
 
 const styles = StyleSheet.create({
     content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.small },
-    wrapped: { flexWrap: 'wrap', paddingVertical: spacing.tight },
+    wrapped: { flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: spacing.tight },
     // Leaves room for a switch or a tag; a wider control wraps.
-    besideControl: { maxWidth: '76%' },
+    besideControl: { maxWidth: '64%' },
     texts: { flexGrow: 1, flexShrink: 1, minWidth: '18%', paddingVertical: spacing.small },
     value: { maxWidth: '62%', paddingVertical: spacing.small, textAlign: 'right' }
 });

@@ -61,6 +61,7 @@ export function TimingChips({ kind, timing, onCorrect, onKeepAsText, children }:
                     />
                 </TimeField>
             )}
+            {children}
             {onKeepAsText && (
                 <Chip
                     icon="type"
@@ -75,7 +76,6 @@ export function TimingChips({ kind, timing, onCorrect, onKeepAsText, children }:
                     onPress={() => onCorrect({ time: null })}
                 />
             )}
-            {children}
         </ChipRow>
     );
 }
