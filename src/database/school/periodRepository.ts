@@ -4,7 +4,7 @@ import { listCoursePeriods } from '@/domain/school/courses';
 import type { Period } from '@/schemas/school/period';
 
 import type { Orm, Transaction } from '../Database';
-import { deleteRecords, saveRecords } from '../records/recordWrites';
+import { deleteRecords, saveFormValues, saveRecords } from '../records/recordWrites';
 
 import { listAssignmentsOfPeriods } from './assignmentRepository';
 import { listAttendance } from './attendanceRepository';
@@ -27,8 +27,9 @@ export async function savePeriod(transaction: Transaction, period: Period, initi
     const course = siblings[0] ?? period;
     const color = period.color === initialPeriod.color ? course.color : period.color;
     const credits = period.credits === initialPeriod.credits ? course.credits : period.credits;
-    const coursePeriods = [period, ...siblings].map((member) => ({ ...member, color, credits }));
-    await saveRecords(transaction, 'period', coursePeriods);
+    const updatedSiblings = siblings.map((sibling) => ({ ...sibling, color, credits }));
+    await saveFormValues(transaction, 'period', { ...period, color, credits }, initialPeriod);
+    await saveRecords(transaction, 'period', updatedSiblings);
 }
 
 /** Deletes the period and its attendance. Its assignments pass to another period of the course, if there is one. */

@@ -54,6 +54,14 @@ describe('saving a period', () => {
         expect(content?.periods).toMatchObject([{ credits: 5 }, { credits: 5 }]);
     });
 
+    it('keeps a field that changed while the form was open', async () => {
+        const content = await readAfterWrite({ period: [{ ...period, room: 'B12' }] }, (transaction) =>
+            savePeriod(transaction, { ...period, credits: 5 }, period)
+        );
+
+        expect(content?.periods).toMatchObject([{ room: 'B12', credits: 5 }]);
+    });
+
     it('takes the credits and colour of a course whose subject was only typed', async () => {
         const newPeriod = buildPeriod({ weekday: 5, color: '#e74c3c' });
 
