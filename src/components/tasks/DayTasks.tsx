@@ -9,8 +9,8 @@ import type { Task } from '@/schemas/tasks/task';
 
 import { AddTaskRows } from './AddTaskRows';
 import { DueItemRow } from './DueItemRow';
-import { formatTaskProgress } from './formatTaskProgress';
 import { TaskRow } from './TaskRow';
+import { formatTaskProgress } from './formatTaskProgress';
 
 /** The task section of the Day page. Its rows do not swipe, because a swipe there changes the day. */
 export function DayTasks({ day, tasks, assignments }: { day: Day; tasks: Task[]; assignments: CourseAssignment[] }) {

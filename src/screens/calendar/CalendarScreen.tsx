@@ -3,12 +3,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarPages } from '@/components/calendar/CalendarPages';
-import type { DaySegment } from '@/components/calendar/day/DayPager';
-import { DayPane } from '@/components/calendar/day/DayPane';
 import { ModePill } from '@/components/calendar/ModePill';
 import { MonthTitle } from '@/components/calendar/MonthTitle';
-import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
 import { TodayButton } from '@/components/calendar/TodayButton';
+import type { DaySegment } from '@/components/calendar/day/DayPager';
+import { DayPane } from '@/components/calendar/day/DayPane';
+import { QuickAddSheet } from '@/components/calendar/quickAdd/QuickAddSheet';
 import { CalendarNotices } from '@/components/externalCalendars/CalendarNotices';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { SearchButton } from '@/components/search/SearchButton';

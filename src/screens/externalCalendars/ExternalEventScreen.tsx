@@ -17,12 +17,12 @@ import { useRequestConfirmation } from '@/hooks/ui/useRequestConfirmation';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useTimeZone } from '@/hooks/useClock';
 import type { SeriesScope } from '@/schemas/events/event';
+import { deleteExternalEvent } from '@/services/externalCalendars/externalEventWrites';
 import {
     buildExternalDraft,
     type ExternalEventReference,
     isEventEditable
 } from '@/services/externalCalendars/externalEvents';
-import { deleteExternalEvent } from '@/services/externalCalendars/externalEventWrites';
 import { formatCalendarName } from '@/services/externalCalendars/formatCalendarName';
 
 export function ExternalEventScreen({ route: { params } }: StaticScreenProps<ExternalEventReference>) {

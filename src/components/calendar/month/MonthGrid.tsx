@@ -9,8 +9,8 @@ import { useSetting } from '@/hooks/settings/useSetting';
 import { useFontScale } from '@/hooks/ui/useFontScale';
 import type { Day } from '@/schemas/fields';
 
-import { calculateMonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
 import { MonthWeek } from './MonthWeek';
+import { calculateMonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
 
 const emptyContent: MonthContent = { items: [], undoneTaskCounts: {}, markersByDay: {} };
 

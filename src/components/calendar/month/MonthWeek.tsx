@@ -10,8 +10,8 @@ import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 
 import { MonthCell } from './MonthCell';
-import { type MonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
 import { WeekLanes } from './WeekLanes';
+import { type MonthMetrics, WEEK_NUMBER_WIDTH } from './monthMetrics';
 
 interface MonthWeekProps {
     month: Month;
