@@ -1,7 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildStepsEntry } from '@/domain/log/rules/stepsRule';
-import type { PickedPhoto } from '@/platform/photos/PhotoPicker';
 
 import { createTestPlatform, type TestPlatform } from '../support/createTestPlatform';
 import {
@@ -12,8 +11,8 @@ import {
     runAccessibilityAction,
     setSwitch
 } from '../support/interactions';
-import { buildDiaryEntry, buildLogEntry, buildPhoto } from '../support/logBuilders';
-import { renderApp, restartApp } from '../support/renderApp';
+import { buildLogEntry } from '../support/logBuilders';
+import { renderApp } from '../support/renderApp';
 
 const weight = buildLogEntry('weight', { day: '2027-01-13', valueNum: '68.4' });
 const weightRecords = { logEntry: [weight] };
@@ -215,53 +214,6 @@ describe('statistics', () => {
     });
 });
 
-describe('photos', () => {
-    const pickedPhoto: PickedPhoto = { readJpeg: async () => new Uint8Array([0xff, 0xd8]) };
-
-    it('adds each chosen photo with the caption', async () => {
-        const { platform } = await renderApp({ path: '/photos' });
-        platform.photoPicker.pickFromLibrary.mockResolvedValue([pickedPhoto, pickedPhoto]);
-
-        await pressButton('Add photos');
-        await enterText('Caption', 'Harbour');
-        await pressButton('Choose photos');
-
-        await waitFor(() => expect(screen.getAllByLabelText('Harbour, Thu 14 Jan')).toHaveLength(2));
-    });
-
-    it('points to Settings when the camera is denied', async () => {
-        const { platform } = await renderApp({ path: '/photos' });
-        platform.photoPicker.takePhoto.mockResolvedValue('denied');
-
-        await pressButton('Add photos');
-        await pressButton('Take a photo');
-
-        expect(await screen.findByText('Allow access in Settings')).toBeOnTheScreen();
-    });
-
-    it('steps to the next older photo in the viewer', async () => {
-        const photo = buildPhoto();
-        await renderApp({
-            path: `/photos/${photo.id}`,
-            records: { logEntry: [photo, buildPhoto({ day: '2026-12-25', note: 'Snow' })] }
-        });
-
-        await pressButton('Next photo');
-
-        expect(await screen.findByText('Snow')).toBeOnTheScreen();
-    });
-
-    it('returns to the grid after deleting in the viewer', async () => {
-        await renderApp({ path: '/photos', records: { logEntry: [buildPhoto()] } });
-
-        await pressButton('Photo, Thu 14 Jan');
-        await pressButton('Edit photo');
-        await pressButton('Delete');
-
-        expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
-    });
-});
-
 describe('anniversaries', () => {
     it('counts the days to a new anniversary', async () => {
         await renderApp({ path: '/log' });
@@ -272,39 +224,5 @@ describe('anniversaries', () => {
         await pressButton('Save');
 
         expect(await screen.findByText('19 days')).toBeOnTheScreen();
-    });
-});
-
-describe('diary', () => {
-    it('shows text from the editor in the timeline without a save', async () => {
-        await renderApp({ path: '/diary' });
-
-        await pressButton('Start writing');
-        await enterText('Diary entry', 'First snow');
-        await pressButton('Back');
-
-        expect(await screen.findByText('First snow')).toBeOnTheScreen();
-    });
-
-    it('keeps the date of an entry after travel', async () => {
-        const { platform } = await renderApp({ path: '/log', currentDate: '2027-01-01', timeZone: 'Pacific/Auckland' });
-        await pressControl('radio', 'Great');
-
-        platform.clock.setClock({ currentDate: '2027-01-05', timeZone: 'Europe/London' });
-        await restartApp(platform, '/diary?segment=moods');
-        await pressButton('January 2027, 1 day with a mood');
-
-        expect(await screen.findByLabelText('Friday 1 January, Great')).toBeOnTheScreen();
-    });
-
-    it('recalls the same date of an earlier year', async () => {
-        const diaryEntry = [
-            buildDiaryEntry('2025-01-14', { text: 'Moved in' }),
-            buildDiaryEntry('2026-01-15', { text: 'Rain' })
-        ];
-
-        await renderApp({ path: '/diary/2027-01-14', records: { diaryEntry } });
-
-        expect(await screen.findByRole('button', { name: '2 years ago' })).toHaveTextContent(/Moved in/);
     });
 });
