@@ -7,7 +7,7 @@ import type { SqlConnection, SqlValue } from '@/platform/sql/SqlConnection';
 import type { Database, DatabaseChange, Orm } from './Database';
 import { runMigrations } from './migrations/runMigrations';
 import { runInSqlTransaction } from './runInSqlTransaction';
-import { insertDefaultCategories } from './settings/categoryRepository';
+import { insertDefaultCategories, listCategories } from './settings/categoryRepository';
 
 const MAX_CONCURRENT_QUERIES = 16;
 
@@ -22,7 +22,7 @@ function createOrm(connection: SqlConnection): Orm {
     });
 }
 
-/** Opens the database, applies pending migrations and inserts the default records. */
+/** Opens the database, applies pending migrations and gives a new database its default records. */
 export async function openDatabase({ openSqlConnection, clock, generateId }: DatabasePlatform): Promise<Database> {
     const connection = await openSqlConnection();
     await runMigrations(connection);
@@ -54,6 +54,8 @@ export async function openDatabase({ openSqlConnection, clock, generateId }: Dat
         }
     };
 
-    await database.runTransaction(insertDefaultCategories);
+    if ((await listCategories(orm)).length === 0) {
+        await database.runTransaction(insertDefaultCategories);
+    }
     return database;
 }

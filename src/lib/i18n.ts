@@ -1,4 +1,5 @@
-import { createInstance } from 'i18next';
+import { createInstance, type ParseKeys } from 'i18next';
+import memoize from 'lodash/memoize';
 
 import { en } from '@/locales/en';
 
@@ -18,3 +19,9 @@ void i18n.init({
     // Translations render as React text nodes, which need no HTML escaping.
     interpolation: { escapeValue: false }
 });
+
+/** A cached `i18n.t`, for labels that a grid repeats in every cell. */
+export const translateCached = memoize(
+    (key: ParseKeys, count?: number): string => i18n.t(key, { count }),
+    (key, count) => `${key} ${count}`
+);

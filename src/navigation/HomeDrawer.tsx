@@ -11,10 +11,12 @@ import { NotesScreen } from '@/screens/notes/NotesScreen';
 import { SchoolScreen } from '@/screens/school/SchoolScreen';
 import { TasksScreen } from '@/screens/tasks/TasksScreen';
 
+import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator({
     screenOptions: { headerShown: false },
+    screenLayout: ({ children }) => <Scene>{children}</Scene>,
     tabBar: (props) => <TabBar {...props} />,
     screens: {
         Calendar: { screen: CalendarScreen, linking: '' },

@@ -8,7 +8,7 @@ import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 import { HomeDrawer } from './HomeDrawer';
-import { stackPresentation, StackScene } from './StackScene';
+import { stackPresentation, Scene } from './Scene';
 import { accountScreens } from './accountScreens';
 import { logScreens } from './logScreens';
 import { noteScreens } from './noteScreens';
@@ -20,7 +20,7 @@ import { schoolScreens } from './schoolScreens';
 const RootStack = createNativeStackNavigator({
     // From iOS 26 a swipe anywhere goes back by default, which would take swipes from pagers and the ink canvas.
     screenOptions: { headerShown: false, fullScreenGestureEnabled: false, presentation: stackPresentation },
-    screenLayout: ({ children }) => <StackScene>{children}</StackScene>,
+    screenLayout: ({ children }) => <Scene>{children}</Scene>,
     layout: ({ children }) => (
         <OverlayHost>
             {children}

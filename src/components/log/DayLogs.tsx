@@ -12,7 +12,7 @@ import type { LogEntry } from '@/schemas/log/logEntry';
 
 import { QuickAddLog } from './QuickAddLog';
 import { LogEntrySheet } from './form/LogEntrySheet';
-import { logTypeViews } from './logTypeViews';
+import { logTypeIcons } from './logTypeIcons';
 import { PhotoStrip } from './photos/PhotoStrip';
 
 /** The log section of the Day page: a chip per entry, then the photos. */
@@ -66,7 +66,7 @@ function EntryChip({ entry, onPress }: { entry: LogEntry; onPress: () => void })
     const value = formatEntryValue(entry, useDisplayUnits());
     return (
         <Chip
-            icon={logTypeViews[entry.type].icon}
+            icon={logTypeIcons[entry.type]}
             color={useLogColor(entry.type)}
             label={value}
             accessibilityLabel={`${t(`log.types.${entry.type}`)}, ${value}`}

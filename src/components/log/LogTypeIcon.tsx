@@ -2,12 +2,12 @@ import { IconSquare } from '@/components/ui/IconSquare';
 import { useLogColor } from '@/hooks/log/useLogColor';
 import type { LogType } from '@/schemas/log/logType';
 
-import { logTypeViews } from './logTypeViews';
+import { logTypeIcons } from './logTypeIcons';
 
 export function LogTypeIcon({ type, size }: { type: LogType; size?: number }) {
     return (
         <IconSquare
-            icon={logTypeViews[type].icon}
+            icon={logTypeIcons[type]}
             color={useLogColor(type)}
             size={size}
         />

@@ -8,6 +8,9 @@ import { KeyboardAwareScroller } from './KeyboardAwareScroller';
 /** In heights of the list: the visible one and two on each side. */
 const WINDOW_SIZE = 5;
 
+// Without it every rendered row renders again with each new batch. React Native's TypeScript types omit the prop.
+const memoizationProps = { strictMode: true };
+
 function renderScroller(props: ScrollViewProps) {
     return (
         <KeyboardAwareScroller
@@ -25,6 +28,7 @@ export function ScreenList<Item>(props: FlatListProps<Item>) {
     const insets = useSafeAreaInsets();
     return (
         <FlatList
+            {...memoizationProps}
             windowSize={WINDOW_SIZE}
             // Android would detach a focused input that scrolls out of view, which closes the keyboard.
             removeClippedSubviews={false}

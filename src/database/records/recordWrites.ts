@@ -30,6 +30,9 @@ async function writeRecords<Type extends RecordType>(
     ids: string[],
     buildRecord: (id: string, before: RecordOf<Type> | null) => RecordOf<Type> | null
 ): Promise<void> {
+    if (ids.length === 0) {
+        return;
+    }
     const records = await findRecords(transaction.orm, type, ids);
     const syncStates = await findSyncStates(transaction.orm, type, ids);
     const storedRecords: StoredRecord<Type>[] = [];

@@ -18,10 +18,11 @@ export function getEventPosition({ allDay, start, end }: EventTiming, timeZone: 
     const firstMidnight = floorToMidnight(startWallTime);
     // The end is exclusive, so an event that ends at midnight does not cover the next day.
     const lastMidnight = Math.max(firstMidnight, floorToMidnight(endWallTime - 1));
+    const firstDay = decodeWallTime(firstMidnight).day;
     return {
         allDay: false,
-        firstDay: decodeWallTime(firstMidnight).day,
-        lastDay: decodeWallTime(lastMidnight).day,
+        firstDay,
+        lastDay: lastMidnight === firstMidnight ? firstDay : decodeWallTime(lastMidnight).day,
         startMinute: Math.floor((startWallTime - firstMidnight) / MINUTE_MS),
         endMinute: Math.floor((endWallTime - lastMidnight) / MINUTE_MS)
     };

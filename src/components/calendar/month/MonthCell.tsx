@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { type DayMarker, selectVisibleMarkers } from '@/domain/calendar/DayMarker';
 import { formatLongDay } from '@/domain/dates/dateLabels';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
-import { i18n } from '@/lib/i18n';
+import { translateCached } from '@/lib/i18n';
 import type { Day } from '@/schemas/fields';
 
 import { DayNumber } from '../DayNumber';
@@ -32,9 +32,9 @@ interface MonthCellProps {
 function describeCell({ day, today, itemCount, taskCount, markers = [] }: MonthCellProps): string {
     const parts = [
         formatLongDay(day, today),
-        day === today && i18n.t('dates.today'),
-        itemCount > 0 && i18n.t('calendar.eventCount', { count: itemCount }),
-        taskCount > 0 && i18n.t('calendar.taskCount', { count: taskCount }),
+        day === today && translateCached('dates.today'),
+        itemCount > 0 && translateCached('calendar.eventCount', itemCount),
+        taskCount > 0 && translateCached('calendar.taskCount', taskCount),
         ...markers.map(({ kind }) => getMarkerLabel(kind))
     ];
     return parts.filter(Boolean).join(', ');

@@ -66,11 +66,13 @@ export const MonthWeek = memo(function MonthWeek({
                         onOpenDay={onOpenDay}
                     />
                 ))}
-                <WeekLanes
-                    days={days}
-                    items={items}
-                    metrics={metrics}
-                />
+                {items.length > 0 && (
+                    <WeekLanes
+                        days={days}
+                        items={items}
+                        metrics={metrics}
+                    />
+                )}
             </View>
         </View>
     );

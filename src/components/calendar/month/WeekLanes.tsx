@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,7 @@ import type { CalendarItem } from '@/domain/calendar/CalendarItem';
 import { assignLanes } from '@/domain/calendar/assignLanes';
 import type { Day } from '@/schemas/fields';
 
-import { LaneItemLabel, LaneOverflowLabel } from '../LaneLabels';
+import { LaneBarLabel, LaneDotLabel, LaneOverflowLabel } from '../LaneLabels';
 
 import type { MonthMetrics } from './monthMetrics';
 
@@ -22,41 +23,55 @@ interface WeekLanesProps {
 export const WeekLanes = memo(function WeekLanes({ days, items, metrics }: WeekLanesProps) {
     const { cellWidth, headerHeight, laneHeight, laneCount } = metrics;
     const { laneItems, hiddenItemsByDay } = assignLanes(days, items, laneCount);
-
-    function getLaneFrame(laneIndex: number, dayIndex: number, dayCount: number) {
-        return {
-            top: headerHeight + laneIndex * laneHeight,
-            left: dayIndex * cellWidth + 1,
-            width: dayCount * cellWidth - 2,
-            height: laneHeight - 1
-        };
-    }
+    const [barItems, dotItems] = partition(laneItems, ({ item }) => item.firstDay !== item.lastDay);
+    const height = laneHeight - 1;
 
     return (
         <View
             {...inertProps}
-            style={styles.lanes}
+            style={[styles.lanes, { top: headerHeight }]}
         >
-            {laneItems.map(({ item, laneIndex, dayIndexes }) => (
-                <LaneItemLabel
+            {hiddenItemsByDay.map((hiddenItems, dayIndex) => (
+                <View
+                    key={dayIndex}
+                    style={styles.day}
+                >
+                    {dotItems
+                        .filter(({ dayIndexes }) => dayIndexes.includes(dayIndex))
+                        .map(({ item, laneIndex }) => (
+                            <LaneDotLabel
+                                key={item.key}
+                                title={item.title}
+                                color={item.color}
+                                top={laneIndex * laneHeight}
+                                height={height}
+                            />
+                        ))}
+                    {hiddenItems.length > 0 && (
+                        <LaneOverflowLabel
+                            items={hiddenItems}
+                            frame={{ top: (laneCount - 1) * laneHeight, width: '100%', height }}
+                        />
+                    )}
+                </View>
+            ))}
+            {barItems.map(({ item, laneIndex, dayIndexes }) => (
+                <LaneBarLabel
                     key={item.key}
                     item={item}
-                    isBar={item.firstDay !== item.lastDay}
-                    frame={getLaneFrame(laneIndex, Math.min(...dayIndexes), dayIndexes.length)}
+                    frame={{
+                        top: laneIndex * laneHeight,
+                        left: Math.min(...dayIndexes) * cellWidth + 1,
+                        width: dayIndexes.length * cellWidth - 2,
+                        height
+                    }}
                 />
             ))}
-            {hiddenItemsByDay.map(
-                (hiddenItems, dayIndex) =>
-                    hiddenItems.length > 0 && (
-                        <LaneOverflowLabel
-                            key={dayIndex}
-                            items={hiddenItems}
-                            frame={getLaneFrame(laneCount - 1, dayIndex, 1)}
-                        />
-                    )
-            )}
         </View>
     );
 });
 
-const styles = StyleSheet.create({ lanes: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+    lanes: { ...StyleSheet.absoluteFill, flexDirection: 'row', pointerEvents: 'none' },
+    day: { flex: 1, marginHorizontal: 1, overflow: 'hidden' }
+});

@@ -1,7 +1,7 @@
-import { logTypeViews } from '@/components/log/logTypeViews';
+import { logTypeIcons } from '@/components/log/logTypeIcons';
 import type { IconName } from '@/components/ui/Icon';
 import type { DayMarker, WritingMarkerKind } from '@/domain/calendar/DayMarker';
-import { i18n } from '@/lib/i18n';
+import { translateCached } from '@/lib/i18n';
 
 const writingIcons: Record<WritingMarkerKind, IconName> = {
     diary: 'book',
@@ -15,9 +15,9 @@ function isWritingKind(kind: DayMarker['kind']): kind is WritingMarkerKind {
 }
 
 export function getMarkerIcon(kind: DayMarker['kind']): IconName {
-    return isWritingKind(kind) ? writingIcons[kind] : logTypeViews[kind].icon;
+    return isWritingKind(kind) ? writingIcons[kind] : logTypeIcons[kind];
 }
 
 export function getMarkerLabel(kind: DayMarker['kind']): string {
-    return isWritingKind(kind) ? i18n.t(`calendar.markers.${kind}`) : i18n.t(`log.types.${kind}`);
+    return isWritingKind(kind) ? translateCached(`calendar.markers.${kind}`) : translateCached(`log.types.${kind}`);
 }

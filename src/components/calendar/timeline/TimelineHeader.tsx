@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/useClock';
 import type { Day } from '@/schemas/fields';
 
 import { DayButton } from '../DayButton';
-import { LaneItemLabel, LaneOverflowLabel } from '../LaneLabels';
+import { LaneBarLabel, LaneOverflowLabel } from '../LaneLabels';
 
 import { HOUR_LABEL_WIDTH } from './timelineMetrics';
 
@@ -79,8 +79,7 @@ export function TimelineHeader({ days, items, columnWidth, onOpenDay }: Timeline
                         onPress={() => linkTo(item.path)}
                         style={getLaneFrame(laneIndex, Math.min(...dayIndexes), dayIndexes.length)}
                     >
-                        <LaneItemLabel
-                            isBar
+                        <LaneBarLabel
                             item={item}
                             frame={filledFrame}
                         />

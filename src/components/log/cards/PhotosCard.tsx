@@ -11,7 +11,7 @@ import { useLogColor } from '@/hooks/log/useLogColor';
 import { useRecentEntries } from '@/hooks/log/useLogEntries';
 import type { Day } from '@/schemas/fields';
 
-import { logTypeViews } from '../logTypeViews';
+import { logTypeIcons } from '../logTypeIcons';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
 const PREVIEW_COUNT = 8;
@@ -25,7 +25,7 @@ export function PhotosCard({ day, onPress }: { day: Day; onPress: () => void }) 
     return (
         <RowCard>
             <ListRow
-                icon={logTypeViews.photo.icon}
+                icon={logTypeIcons.photo}
                 iconColor={color}
                 title={t('log.types.photo')}
                 subtitle={t('log.prompts.photo')}

@@ -14,7 +14,7 @@ import { joinDetails } from '@/lib/joinDetails';
 import type { Day } from '@/schemas/fields';
 import type { LogEntryOf } from '@/schemas/log/logEntry';
 
-import { logTypeViews } from '../logTypeViews';
+import { logTypeIcons } from '../logTypeIcons';
 
 export function WorkoutCard({ day, onPress }: { day: Day; onPress: () => void }) {
     const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function WorkoutCard({ day, onPress }: { day: Day; onPress: () => void })
     return (
         <RowCard>
             <ListRow
-                icon={logTypeViews.workout.icon}
+                icon={logTypeIcons.workout}
                 iconColor={color}
                 title={t('log.types.workout')}
                 subtitle={workouts && describeWorkouts(workouts)}

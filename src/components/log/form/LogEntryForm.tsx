@@ -11,10 +11,9 @@ import type { LogFormTarget } from '@/domain/log/logForm';
 import { useLogEntryForm } from '@/hooks/log/useLogEntryForm';
 import { useConfirmDiscard } from '@/hooks/ui/useConfirmDiscard';
 
-import { logTypeViews } from '../logTypeViews';
-
 import { LogSheetHeader } from './LogSheetHeader';
 import { PreviousEntryLine } from './PreviousEntryLine';
+import { logFormViews } from './logFormViews';
 
 export function LogEntryForm({ target, onClose }: { target: LogFormTarget; onClose: () => void }) {
     const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function LogEntryForm({ target, onClose }: { target: LogFormTarget; onClo
     const { isDirty, isSubmitting } = form.formState;
     const { field: dayField } = useController({ control, name: 'day' });
     const { type } = target;
-    const { Fields, hasTimeField } = logTypeViews[type];
+    const { Fields, hasTimeField } = logFormViews[type];
 
     function openHistory() {
         onClose();

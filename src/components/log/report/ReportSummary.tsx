@@ -8,7 +8,7 @@ import { type HealthReport, listPressureAverages, reportTypes } from '@/domain/l
 import { useDisplayUnits } from '@/hooks/log/useDisplayUnits';
 import { joinDetails } from '@/lib/joinDetails';
 
-import { logTypeViews } from '../logTypeViews';
+import { logTypeIcons } from '../logTypeIcons';
 
 /** What the report will contain. */
 export function ReportSummary({ report }: { report: HealthReport }) {
@@ -20,7 +20,7 @@ export function ReportSummary({ report }: { report: HealthReport }) {
                 {reportTypes.map((type) => (
                     <ListRow
                         key={type}
-                        icon={logTypeViews[type].icon}
+                        icon={logTypeIcons[type]}
                         title={t(`log.types.${type}`)}
                         value={t('log.report.readingCount', { count: report.entries[type].length })}
                     />

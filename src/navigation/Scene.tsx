@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 
 export const stackPresentation: NativeStackNavigationOptions['presentation'] = 'card';
 
-/** The native stack hides a covered screen itself. */
-export function StackScene({ children }: PropsWithChildren) {
+/** The native navigators hide a covered screen or an inactive tab themselves. */
+export function Scene({ children }: PropsWithChildren) {
     return children;
 }
