@@ -47,6 +47,7 @@ export function CalendarPages({ cursor, selectedDay, onOpenDay, onOpenMonth }: C
             return (
                 <MonthGrid
                     month={getMonth(firstDay)}
+                    isVisible={getMonth(firstDay) === getMonth(day)}
                     width={width}
                     height={height}
                     selectedDay={selectedDay}

@@ -35,7 +35,7 @@ export function DayButton({ day, selectedDay, onPress }: { day: Day; selectedDay
             <DayNumber
                 day={day}
                 emphasis={getEmphasis(day === today, day === selectedDay)}
-                size={32}
+                isLarge
             />
         </Touchable>
     );

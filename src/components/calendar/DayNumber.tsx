@@ -16,14 +16,14 @@ const emphasisTones: Record<DayEmphasis, ThemeColorName> = {
     selected: 'onAccent'
 };
 
-export function DayNumber({ day, emphasis, size = 24 }: { day: Day; emphasis: DayEmphasis; size?: number }) {
+export function DayNumber({ day, emphasis, isLarge }: { day: Day; emphasis: DayEmphasis; isLarge?: boolean }) {
     const styles = useStyles();
     const isPlain = emphasis === 'none' || emphasis === 'muted';
     return (
         <View
             style={[
                 styles.circle,
-                { minWidth: size, height: size, borderRadius: size / 2 },
+                isLarge && styles.large,
                 emphasis === 'today' && styles.today,
                 emphasis === 'selected' && styles.selected
             ]}
@@ -41,8 +41,10 @@ export function DayNumber({ day, emphasis, size = 24 }: { day: Day; emphasis: Da
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-    today: { backgroundColor: colors.todayIndicator },
-    selected: { backgroundColor: colors.accent },
+    circle: { minWidth: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: 16 },
+    large: { minWidth: 32, height: 32 },
+
+    today: { overflow: 'hidden', backgroundColor: colors.todayIndicator },
+    selected: { overflow: 'hidden', backgroundColor: colors.accent },
     number: { fontSize: 14, lineHeight: 18 }
 }));

@@ -10,8 +10,7 @@ type FeatherIconName = keyof typeof Feather.glyphMap;
 /** A Feather icon, or a Material Community icon where Feather has none. */
 export type IconName = FeatherIconName | keyof typeof MaterialCommunityIcons.glyphMap;
 
-/** The Material Community font is over 1 MB, so it loads on first use instead. */
-export const iconFonts = Feather.font;
+export const iconFonts = { ...Feather.font, ...MaterialCommunityIcons.font };
 
 interface IconProps {
     name: IconName;

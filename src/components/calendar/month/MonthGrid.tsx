@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 
 import { DAYS_PER_WEEK } from '@/constants/time';
 import { listDays } from '@/domain/dates/days';
@@ -16,19 +16,30 @@ const emptyContent: MonthContent = { items: [], undoneTaskCounts: {}, markersByD
 
 interface MonthGridProps {
     month: Month;
+    isVisible: boolean;
     width: number;
     height: number;
     selectedDay: Day | undefined;
     onOpenDay: (day: Day) => void;
 }
 
-export const MonthGrid = memo(function MonthGrid({ month, width, height, selectedDay, onOpenDay }: MonthGridProps) {
+export const MonthGrid = memo(function MonthGrid({
+    month,
+    isVisible,
+    width,
+    height,
+    selectedDay,
+    onOpenDay
+}: MonthGridProps) {
     const weekStart = useSetting('weekStart');
     const showWeekNumbers = useSetting('showWeekNumbers');
     const { compactFontScale } = useFontScale();
     const range = useMemo(() => getMonthGridRange(month, weekStart), [month, weekStart]);
     const weeks = useMemo(() => chunk(listDays(range), DAYS_PER_WEEK), [range]);
-    const content = useMonthContent(month, range) ?? emptyContent;
+    const latestContent = useMonthContent(month, range) ?? emptyContent;
+    // A deferred render is interruptible, so filling a neighbouring month does not block a tap or a swipe.
+    const deferredContent = useDeferredValue(latestContent);
+    const content = isVisible ? latestContent : deferredContent;
 
     const cellWidth = (width - (showWeekNumbers ? WEEK_NUMBER_WIDTH : 0)) / DAYS_PER_WEEK;
     const cellHeight = height / weeks.length;

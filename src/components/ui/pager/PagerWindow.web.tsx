@@ -2,6 +2,9 @@ import { type CSSProperties, type UIEvent, useLayoutEffect, useRef } from 'react
 
 import type { PagerWindowProps } from './PagerProps';
 
+/** The number of slots on each side that exist as snap points. One swipe moves by one slot. */
+const SNAP_RADIUS = 3;
+
 /** pager-view has no web implementation; CSS scroll snapping gives the same swipe. */
 export function PagerWindow({ slotIndex, onSlotChange, children }: PagerWindowProps) {
     const scrollerRef = useRef<HTMLDivElement>(null);
@@ -45,20 +48,24 @@ export function PagerWindow({ slotIndex, onSlotChange, children }: PagerWindowPr
             onScroll={handleScroll}
             style={scrollerStyle}
         >
-            {children.map((page, index) => (
-                <div
-                    key={index}
-                    style={pageStyle}
-                >
-                    {page}
-                </div>
-            ))}
+            {children.map(
+                (page, index) =>
+                    Math.abs(index - slotIndex) <= SNAP_RADIUS && (
+                        <div
+                            key={index}
+                            style={{ ...pageStyle, left: `${index * 100}%` }}
+                        >
+                            {' '}
+                            {page}{' '}
+                        </div>
+                    )
+            )}
         </div>
     );
 }
 
 const scrollerStyle: CSSProperties = {
-    display: 'flex',
+    position: 'relative',
     flex: 1,
     minHeight: 0,
     overflow: 'auto hidden',
@@ -68,8 +75,9 @@ const scrollerStyle: CSSProperties = {
 };
 
 const pageStyle: CSSProperties = {
-    position: 'relative',
-    flex: '0 0 100%',
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
     contain: 'strict',
     scrollSnapAlign: 'start',
     scrollSnapStop: 'always'
