@@ -3,6 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 
 import type { DayRange } from '@/domain/dates/days';
 import { fitPeriods } from '@/domain/school/periods';
+import { pickTimetableChanges } from '@/domain/school/timetables';
 import type { Attendance } from '@/schemas/school/attendance';
 import type { Period } from '@/schemas/school/period';
 import type { Timetable } from '@/schemas/school/timetable';
@@ -47,9 +48,17 @@ export async function findTimetableContent(orm: Orm, id: string): Promise<Timeta
     return { timetable, periods, attendance, assignments };
 }
 
-/** Saves `timetable`, adapts its periods to it and deletes those for which it has no room. */
-export async function saveTimetable(transaction: Transaction, timetable: Timetable): Promise<void> {
-    const storedTimetable = await findRecord(transaction.orm, 'timetable', timetable.id);
+/**
+ * Saves the form's changes to `initialValues`, which keeps another device's edits. Adapts the periods to the result
+ * and deletes those for which it has no room.
+ */
+export async function saveTimetable(
+    transaction: Transaction,
+    values: Timetable,
+    initialValues: Timetable
+): Promise<void> {
+    const storedTimetable = await findRecord(transaction.orm, 'timetable', values.id);
+    const timetable = storedTimetable ? { ...storedTimetable, ...pickTimetableChanges(values, initialValues) } : values;
     const periods = await listPeriods(transaction.orm, timetable.id);
     const fittedPeriods = fitPeriods(periods, storedTimetable ?? timetable, timetable);
 

@@ -1,14 +1,23 @@
+import pick from 'lodash/pick';
+
 import { DAYS_PER_WEEK } from '@/constants/time';
 import { i18n } from '@/lib/i18n';
 import type { Day } from '@/schemas/fields';
 import type { Timetable } from '@/schemas/school/timetable';
 
 import { addDays, countDaysBetween, getWeekRange } from '../dates/days';
+import { pickChangedFields } from '../records/pickChangedFields';
 
 import { resizeSlotTimes } from './slotTimes';
 
 const DEFAULT_TERM_DAY_COUNT = 15 * DAYS_PER_WEEK;
 const DEFAULT_PERIODS_PER_DAY = 6;
+
+/** `timetableSchema` validates the fields of a group against each other. */
+const fieldGroups = [
+    ['termStart', 'termEnd'],
+    ['periodsPerDay', 'slotTimes']
+] as const;
 
 /** Returns a Monday to Friday term that starts in the week of `today`. */
 export function buildNewTimetable(id: string, today: Day): Timetable {
@@ -38,4 +47,11 @@ export function buildNextTerm(id: string, source: Timetable): Timetable {
         termEnd: addDays(source.termEnd, offset),
         breaks: []
     };
+}
+
+/** Returns the fields that differ from `baseTimetable`, each with the rest of its group. They fit any timetable. */
+export function pickTimetableChanges(timetable: Timetable, baseTimetable: Timetable): Partial<Timetable> {
+    const changes = pickChangedFields(timetable, baseTimetable);
+    const changedGroups = fieldGroups.filter((fields) => fields.some((field) => field in changes));
+    return { ...changes, ...pick(timetable, changedGroups.flat()) };
 }

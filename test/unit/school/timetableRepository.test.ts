@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Transaction } from '@/database/Database';
+import { updateRecord } from '@/database/records/recordWrites';
 import { setAttendance } from '@/database/school/attendanceRepository';
 import { deletePeriod, savePeriod } from '@/database/school/periodRepository';
 import {
@@ -84,7 +85,7 @@ it("passes a deleted period's assignments to another period of the course", asyn
 describe('saving a timetable', () => {
     async function listPeriodsAfterSave(periods: Period[], fields: Partial<Timetable>) {
         const content = await readAfterWrite({ period: periods }, (transaction) =>
-            saveTimetable(transaction, { ...timetable, ...fields })
+            saveTimetable(transaction, { ...timetable, ...fields }, timetable)
         );
         return content?.periods;
     }
@@ -120,6 +121,38 @@ describe('saving a timetable', () => {
             { subject: 'Art', weekPattern: 'every' },
             { subject: 'Drama', weekPattern: 'every' }
         ]);
+    });
+});
+
+describe('saving a timetable that another device edited after the form opened', () => {
+    async function saveAfterRemoteEdit(remoteFields: Partial<Timetable>, formFields: Partial<Timetable>) {
+        const content = await readAfterWrite({}, async (transaction) => {
+            await updateRecord(transaction, 'timetable', timetable.id, remoteFields);
+            await saveTimetable(transaction, { ...timetable, ...formFields }, timetable);
+        });
+        return content?.timetable;
+    }
+
+    it('keeps the remote value of a field that the form did not change', async () => {
+        expect(await saveAfterRemoteEdit({ days: [1, 2] }, { name: 'Lent term' })).toMatchObject({
+            name: 'Lent term',
+            days: [1, 2]
+        });
+    });
+
+    it('takes both term dates from the form when it changed one', async () => {
+        const savedTimetable = await saveAfterRemoteEdit({ termStart: '2027-03-01' }, { termEnd: '2027-02-01' });
+
+        expect(savedTimetable).toMatchObject({ termStart: timetable.termStart, termEnd: '2027-02-01' });
+    });
+
+    it('takes the slot count from the form when it changed a slot time', async () => {
+        const remoteFields = { periodsPerDay: 1, slotTimes: timetable.slotTimes.slice(0, 1) };
+        const slotTimes = changeSlotTime(timetable.slotTimes, 0, 'startTime', '08:30');
+
+        const savedTimetable = await saveAfterRemoteEdit(remoteFields, { slotTimes });
+
+        expect(savedTimetable).toMatchObject({ periodsPerDay: timetable.periodsPerDay, slotTimes });
     });
 });
 

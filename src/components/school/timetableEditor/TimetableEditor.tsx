@@ -28,7 +28,7 @@ interface TimetableEditorProps {
     timetable: Timetable;
     /** The stored periods, which a smaller layout can remove. */
     periods?: Period[];
-    writeTimetable: (transaction: Transaction, timetable: Timetable) => Promise<void>;
+    writeTimetable: (transaction: Transaction, values: Timetable, initialValues: Timetable) => Promise<void>;
 }
 
 export function TimetableEditor({ title, hint, timetable, periods = [], writeTimetable }: TimetableEditorProps) {
@@ -43,8 +43,8 @@ export function TimetableEditor({ title, hint, timetable, periods = [], writeTim
     const { control } = form;
     const { field: alternatingField } = useController({ control, name: 'hasAlternatingWeeks' });
 
-    async function confirmAndSave(values: Timetable): Promise<boolean> {
-        const saveValues = () => runWrite((transaction) => writeTimetable(transaction, values));
+    async function confirmAndSave(values: Timetable, initialValues: Timetable): Promise<boolean> {
+        const saveValues = () => runWrite((transaction) => writeTimetable(transaction, values, initialValues));
         const cutPeriods = listCutPeriods(periods, timetable, values);
         if (cutPeriods.length === 0) {
             return saveValues();
