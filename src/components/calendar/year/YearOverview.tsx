@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
@@ -19,7 +19,7 @@ interface YearOverviewProps {
 
 export const YearOverview = memo(function YearOverview({ year, width, onOpenMonth }: YearOverviewProps) {
     const styles = useStyles();
-    const busyDayColors = useBusyDayColors(getYearRange(year)) ?? {};
+    const busyDayColors = useDeferredValue(useBusyDayColors(getYearRange(year))) ?? {};
     return (
         <ScrollView
             style={styles.page}
