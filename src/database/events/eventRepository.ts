@@ -1,5 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 
+import { selectRows } from '@/database/selectRows';
 import type { DayRange } from '@/domain/dates/days';
 import {
     buildLocalEvent,
@@ -21,7 +22,7 @@ const { spanStart, spanEnd, hasLongSpan, searchText, ...eventColumns } = getTabl
 
 /** Returns every event that can have an occurrence in `range` for a viewer in any time zone. */
 export function listEventsNearRange(orm: Orm, range: DayRange): Promise<LocalEvent[]> {
-    return orm.select(eventColumns).from(eventTable).where(matchNearRange(eventTable, range));
+    return selectRows(orm, eventTable, eventColumns, matchNearRange(eventTable, range));
 }
 
 export function listAllEvents(orm: Orm): Promise<LocalEvent[]> {

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, gte, inArray, lt, type SQL } from 'drizzle-orm';
 import chunk from 'lodash/chunk';
 
+import { selectRows } from '@/database/selectRows';
 import type { DayRange } from '@/domain/dates/days';
 import type { ExternalEvent } from '@/domain/externalCalendars/ExternalEvent';
 import type { CachedEvent } from '@/domain/externalCalendars/applyPendingWrite';
@@ -15,7 +16,7 @@ import { externalCategoryTable, externalEventTable } from './externalTables';
 const { spanStart, spanEnd, hasLongSpan, searchText, ...columns } = getTableColumns(externalEventTable);
 
 export function listCachedEvents(orm: Orm, range: DayRange): Promise<CachedEvent[]> {
-    return orm.select(columns).from(externalEventTable).where(matchNearRange(externalEventTable, range));
+    return selectRows(orm, externalEventTable, columns, matchNearRange(externalEventTable, range));
 }
 
 export function listCachedEventsById(orm: Orm, calendarId: string, externalId: string): Promise<CachedEvent[]> {

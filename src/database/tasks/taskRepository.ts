@@ -13,7 +13,9 @@ import {
     or,
     type SQL
 } from 'drizzle-orm';
+import sortBy from 'lodash/sortBy';
 
+import { selectRows } from '@/database/selectRows';
 import type { DayRange } from '@/domain/dates/days';
 import { convertEpochToInstant } from '@/domain/dates/timeZones';
 import type { Day } from '@/schemas/fields';
@@ -57,13 +59,16 @@ function selectTasks(orm: Orm, condition: SQL | undefined, filter: TaskFilter) {
 }
 
 // Two devices can assign the same order; the id breaks the tie identically on both.
-const orderWithinDay = [taskTable.order, taskTable.id];
+const orderFields = ['order', 'id'] as const;
+const orderWithinDay = orderFields.map((field) => taskTable[field]);
 
-export function listTasksInRange(orm: Orm, { firstDay, lastDay }: DayRange, filter: TaskFilter = {}): Promise<Task[]> {
-    return selectTasks(orm, between(taskTable.day, firstDay, lastDay), filter).orderBy(
-        taskTable.day,
-        ...orderWithinDay
-    );
+export async function listTasksInRange(
+    orm: Orm,
+    { firstDay, lastDay }: DayRange,
+    filter: TaskFilter = {}
+): Promise<Task[]> {
+    const condition = and(between(taskTable.day, firstDay, lastDay), matchFilter(orm, filter));
+    return sortBy(await selectRows(orm, taskTable, taskColumns, condition), 'day', ...orderFields);
 }
 
 export function listTasksOfDay(orm: Orm, day: Day): Promise<Task[]> {
