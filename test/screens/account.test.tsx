@@ -195,6 +195,26 @@ describe('sync status', () => {
         expect(screen.getByText(/^Your account is full/)).toBeOnTheScreen();
     });
 
+    it('lists a rejected photo with its day', async () => {
+        const { server, platform } = await openSyncedSettings();
+        await screen.unmountAsync();
+        server.context.storageLimitBytes = 0;
+        await renderApp({ platform, path: '/photos' });
+        platform.photoPicker.pickFromLibrary.mockResolvedValue([
+            { readJpeg: async () => new Uint8Array([0xff, 0xd8]) }
+        ]);
+        await pressButton('Add photos');
+        await pressButton('Choose photos');
+        await screen.findByLabelText(/Photo, Thu 14 Jan/);
+        await screen.unmountAsync();
+        await renderApp({ platform, path: '/settings' });
+
+        await pressButton(/^Some items did not sync/);
+
+        expect(await screen.findByText('Photo')).toBeOnTheScreen();
+        expect(screen.getByText('Thursday 14 January')).toBeOnTheScreen();
+    });
+
     it("shows another device's diary text in an open editor on entering the foreground", async () => {
         const server = await createTestServer();
         const tablet = await startTestDevice(await server.createSignedInDevice());

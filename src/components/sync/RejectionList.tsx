@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import uniqBy from 'lodash/uniqBy';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,9 +17,13 @@ import { type Day, daySchema, titleSchema } from '@/schemas/fields';
 /** A full account can refuse thousands of items, all for one reason; the status row gives the total. */
 const MAX_LISTED_COUNT = 5;
 
-function findRecordLabel(data: RecordData | null, today: Day): string | undefined {
+function findRecordTitle(data: RecordData | null): string | undefined {
+    return titleSchema.safeParse(data?.title ?? data?.name ?? data?.subject).data;
+}
+
+function formatRecordDay(data: RecordData | null, today: Day): string | undefined {
     const day = daySchema.safeParse(data?.day).data;
-    return titleSchema.safeParse(data?.title ?? data?.name ?? data?.subject).data ?? (day && formatLongDay(day, today));
+    return day && formatLongDay(day, today);
 }
 
 export function RejectionList() {
@@ -30,13 +35,20 @@ export function RejectionList() {
             tables: syncBacklogTables,
             query: (orm) => listRejections(orm, MAX_LISTED_COUNT)
         }) ?? {};
-    const rows = [
-        ...records.map(({ id, data, rejection }) => ({ key: id, rejection, title: findRecordLabel(data, today) })),
-        ...files.map((file) => ({
-            ...file,
-            title: t(file.key.endsWith('.jpg') ? 'sync.rejections.photo' : 'sync.rejections.handwriting')
-        }))
-    ];
+    const fileRows = files.map(({ key, data, rejection }) => ({
+        key,
+        data,
+        rejection,
+        title: t(key.endsWith('.jpg') ? 'sync.rejections.photo' : 'sync.rejections.handwriting')
+    }));
+    const recordRows = records.map(({ id, data, rejection }) => ({
+        key: id,
+        data,
+        rejection,
+        title: findRecordTitle(data)
+    }));
+    // A record and its files are one item to the user.
+    const rows = uniqBy([...fileRows, ...recordRows], ({ key, data }) => data?.id ?? key);
     if (rows.length === 0) {
         return null;
     }
@@ -50,11 +62,12 @@ export function RejectionList() {
                         text={t(`sync.rejections.${code === 'too_large' || code === 'storage_full' ? code : 'other'}`)}
                     />
                     <RowCard>
-                        {rowsWithCode.map(({ key, title }) => (
+                        {rowsWithCode.map(({ key, title, data }) => (
                             <ListRow
                                 key={key}
                                 icon="cloud-off"
                                 title={title ?? t('sync.rejections.item')}
+                                subtitle={formatRecordDay(data, today)}
                             />
                         ))}
                     </RowCard>

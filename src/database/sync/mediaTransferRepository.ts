@@ -1,6 +1,7 @@
-import { and, desc, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { RecordData } from '@/domain/sync/RecordVersion';
 import { listMediaKeys, mediaKeyFields } from '@/domain/sync/mediaKeys';
 
 import type { Orm, Transaction } from '../Database';
@@ -52,18 +53,35 @@ export async function listPendingMediaKeys(orm: Orm, direction: MediaTransfer['d
     return rows.map((row) => row.key);
 }
 
+function listMediaColumns() {
+    return recordTypes.flatMap((type) => {
+        const { table } = syncedTables[type];
+        return Object.entries(getTableColumns(table))
+            .filter(([field]) => mediaKeyFields.includes(field))
+            .map(([field, column]) => ({ table, field, column }));
+    });
+}
+
+/** Returns the record that names each of `keys`, where there is one. */
+export async function findRecordsByMediaKey(orm: Orm, keys: string[]): Promise<Map<string, RecordData>> {
+    const recordsByKey = new Map<string, RecordData>();
+    for (const { table, column } of listMediaColumns()) {
+        for (const record of await orm.select().from(table).where(inArray(column, keys))) {
+            listMediaKeys(record).forEach((key) => recordsByKey.set(key, record));
+        }
+    }
+    return recordsByKey;
+}
+
 /** Returns the keys that the current records name. */
 export async function listRecordMediaKeys(orm: Orm): Promise<Set<string>> {
     const keyLists: string[][] = [];
-    for (const { table } of recordTypes.map((type) => syncedTables[type])) {
-        const columns = Object.entries(getTableColumns(table)).filter(([field]) => mediaKeyFields.includes(field));
-        for (const [field, column] of columns) {
-            const rows = await orm
-                .select({ [field]: column })
-                .from(table)
-                .where(isNotNull(column));
-            keyLists.push(rows.flatMap(listMediaKeys));
-        }
+    for (const { table, field, column } of listMediaColumns()) {
+        const rows = await orm
+            .select({ [field]: column })
+            .from(table)
+            .where(isNotNull(column));
+        keyLists.push(rows.flatMap(listMediaKeys));
     }
     const { unknownData } = syncStateTable;
     const unknownRows = await orm.select({ unknownData }).from(syncStateTable).where(isNotNull(unknownData));

@@ -1,5 +1,6 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
+import type { RecordData } from '@/domain/sync/RecordVersion';
 import type { SyncBacklog } from '@/domain/sync/getSyncStatus';
 
 import type { Orm, Transaction } from '../Database';
@@ -8,7 +9,7 @@ import { syncStateTable } from '../records/syncStateTable';
 import { listPendingShareIds } from '../sharing/sentShareRepository';
 import { sentShareTable } from '../sharing/sharingTables';
 
-import { type MediaTransfer, mediaTransferTable } from './mediaTransferRepository';
+import { findRecordsByMediaKey, type MediaTransfer, mediaTransferTable } from './mediaTransferRepository';
 
 export const syncBacklogTables = [syncStateTable, mediaTransferTable, sentShareTable];
 
@@ -32,15 +33,27 @@ export async function countSyncBacklog(orm: Orm): Promise<SyncBacklog> {
     };
 }
 
+interface RejectedFile extends MediaTransfer {
+    /** The record that names the file, or null if it has been deleted. */
+    data: RecordData | null;
+}
+
 export async function listRejections(
     orm: Orm,
     limit: number
-): Promise<{ records: LocalVersion[]; files: MediaTransfer[] }> {
+): Promise<{ records: LocalVersion[]; files: RejectedFile[] }> {
     const { type, id, rejection } = syncStateTable;
     const keys = await orm.select({ type, id }).from(syncStateTable).where(isNotNull(rejection)).limit(limit);
+    const transfers = await orm
+        .select()
+        .from(mediaTransferTable)
+        .where(isNotNull(mediaTransferTable.rejection))
+        .limit(limit);
+    const mediaKeys = transfers.map(({ key }) => key);
+    const recordsByKey = await findRecordsByMediaKey(orm, mediaKeys);
     return {
         records: [...(await findLocalVersions(orm, keys)).values()],
-        files: await orm.select().from(mediaTransferTable).where(isNotNull(mediaTransferTable.rejection)).limit(limit)
+        files: transfers.map((transfer) => ({ ...transfer, data: recordsByKey.get(transfer.key) ?? null }))
     };
 }
 
