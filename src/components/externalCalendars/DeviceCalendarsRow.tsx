@@ -34,7 +34,7 @@ export function DeviceCalendarsRow({ connection }: { connection: SourceConnectio
             />
             {status === 'unauthorized' && (
                 <View style={styles.notice}>
-                    <PermissionNotice />
+                    <PermissionNotice permission="calendars" />
                 </View>
             )}
         </>

@@ -33,7 +33,7 @@ export function NotificationSettings() {
             {permission === 'granted' && Platform.OS === 'web' && (
                 <Notice text={t('reminders.notifications.whileOpen')} />
             )}
-            {permission === 'denied' && <PermissionNotice />}
+            {permission === 'denied' && <PermissionNotice permission="notifications" />}
             {permission === 'undetermined' && (
                 <Notice
                     icon="bell-off"

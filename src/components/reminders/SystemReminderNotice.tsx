@@ -36,5 +36,5 @@ export function SystemReminderNotice() {
             />
         );
     }
-    return permission === 'denied' ? <PermissionNotice /> : null;
+    return permission === 'denied' ? <PermissionNotice permission="reminders" /> : null;
 }

@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 interface NoticeProps {
+    title?: string;
     text: string;
     icon?: IconName;
     isError?: boolean;
@@ -16,7 +17,7 @@ interface NoticeProps {
 }
 
 /** An inline message about the state of a screen or section, such as offline or read-only. */
-export function Notice({ text, isError, icon = isError ? 'alert-circle' : 'info', action }: NoticeProps) {
+export function Notice({ title, text, isError, icon = isError ? 'alert-circle' : 'info', action }: NoticeProps) {
     const styles = useStyles();
     const { hasLargeText } = useFontScale();
     const tone = isError ? 'danger' : 'textMuted';
@@ -28,14 +29,23 @@ export function Notice({ text, isError, icon = isError ? 'alert-circle' : 'info'
                 tone={tone}
             />
             <View style={[styles.content, hasLargeText && styles.wrapped]}>
-                <Text
-                    role={isError ? 'alert' : undefined}
-                    variant="secondary"
-                    tone={tone}
-                    style={styles.text}
-                >
-                    {text}
-                </Text>
+                <View style={styles.texts}>
+                    {title && (
+                        <Text
+                            variant="secondary"
+                            weight="medium"
+                        >
+                            {title}
+                        </Text>
+                    )}
+                    <Text
+                        role={isError ? 'alert' : undefined}
+                        variant="secondary"
+                        tone={tone}
+                    >
+                        {text}
+                    </Text>
+                </View>
                 {action && (
                     <TextButton
                         {...action}
@@ -59,5 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
     error: { backgroundColor: colors.dangerSoft },
     content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.gap },
     wrapped: { flexWrap: 'wrap' },
-    text: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 }
+    texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 }
 }));

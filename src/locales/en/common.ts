@@ -23,6 +23,13 @@ export const common = {
     undo: 'Undo',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
+    accessDenied: {
+        calendars: 'Fernday cannot see your calendars',
+        camera: 'Fernday cannot use the camera',
+        notifications: 'Fernday cannot send notifications',
+        reminders: 'Fernday cannot use your reminders',
+        steps: 'Fernday cannot count your steps'
+    },
     allowAccess: 'Allow access in Settings',
     openSettings: 'Open Settings',
     tabs: { Calendar: 'Calendar', Tasks: 'Tasks', Log: 'Log', Notes: 'Notes', School: 'School' },

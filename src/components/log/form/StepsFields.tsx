@@ -32,7 +32,7 @@ export function StepsFields(props: LogFieldsProps) {
                     />
                 </RowCard>
             )}
-            {isDenied && <PermissionNotice />}
+            {isDenied && <PermissionNotice permission="steps" />}
         </>
     );
 }

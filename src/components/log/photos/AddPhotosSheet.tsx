@@ -53,7 +53,7 @@ export function AddPhotosSheet({ day, onClose }: { day: Day; onClose: () => void
                 icon="align-left"
                 returnKeyType="done"
             />
-            {isCameraDenied && <PermissionNotice />}
+            {isCameraDenied && <PermissionNotice permission="camera" />}
             <ButtonRow>
                 {takePhoto && (
                     <Button
