@@ -11,7 +11,7 @@ import { useSetting } from '@/hooks/settings/useSetting';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import type { Day } from '@/schemas/fields';
 
-const timeColumnWidths = { '24h': 42, '12h': 58 };
+const timeColumnWidths = { '24h': 44, '12h': 58 };
 
 /** An item as it appears on `day`: colour strip, time column, title and tag. */
 export function CalendarItemCard({ item, day }: { item: CalendarItem; day: Day }) {

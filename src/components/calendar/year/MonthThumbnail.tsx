@@ -16,6 +16,15 @@ import { useToday } from '@/hooks/useClock';
 import { getTint } from '@/lib/colors';
 import type { Day } from '@/schemas/fields';
 
+/** Every thumbnail has the rows of the longest month, so that the rows of neighbours line up. */
+const WEEK_COUNT = 6;
+const ROW_HEIGHT = 18;
+
+function listWeeks(month: Month, weekStart: number): Day[][] {
+    const weeks = chunk(listDays(getMonthGridRange(month, weekStart)), DAYS_PER_WEEK);
+    return Array.from({ length: WEEK_COUNT }, (_, index) => weeks[index] ?? []);
+}
+
 interface MonthThumbnailProps {
     month: Month;
     busyDayColors: Record<Day, string>;
@@ -27,10 +36,7 @@ export function MonthThumbnail({ month, busyDayColors, onPress }: MonthThumbnail
     const theme = useTheme();
     const today = useToday();
     const weekStart = useSetting('weekStart');
-    const weeks = useMemo(
-        () => chunk(listDays(getMonthGridRange(month, weekStart)), DAYS_PER_WEEK),
-        [month, weekStart]
-    );
+    const weeks = useMemo(() => listWeeks(month, weekStart), [month, weekStart]);
 
     function renderDay(day: Day) {
         if (getMonth(day) !== month) {
@@ -86,9 +92,9 @@ export function MonthThumbnail({ month, busyDayColors, onPress }: MonthThumbnail
                     </Text>
                 ))}
             </View>
-            {weeks.map((days) => (
+            {weeks.map((days, weekIndex) => (
                 <View
-                    key={days[0]}
+                    key={weekIndex}
                     style={styles.week}
                 >
                     {days.map(renderDay)}
@@ -109,7 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
         backgroundColor: colors.surface
     },
     title: { paddingLeft: 6 },
-    week: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
+    week: { minHeight: ROW_HEIGHT, flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
     blank: { flex: 1 },
-    day: { flex: 1, overflow: 'hidden', borderRadius: radii.tag, lineHeight: 18, textAlign: 'center' }
+    day: { flex: 1, overflow: 'hidden', borderRadius: radii.tag, lineHeight: ROW_HEIGHT, textAlign: 'center' }
 }));

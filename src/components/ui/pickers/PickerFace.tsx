@@ -23,6 +23,9 @@ export function PickerFace({ text, isInvalid }: { text: string; isInvalid?: bool
 
 const useStyles = createThemedStyles((colors) => ({
     face: {
+        // Kanit's digits differ in width, and times in consecutive rows should line up.
+        minWidth: 62,
+        alignItems: 'center',
         paddingHorizontal: spacing.gap,
         paddingVertical: spacing.tight,
         borderRadius: 8,
