@@ -63,3 +63,13 @@ test('text that is being typed in the Day pane survives resizing', async ({ page
 
     await expect(diary).toHaveValue('Half a thought');
 });
+
+test('the Tab key skips the controls of an inactive tab', async ({ page }) => {
+    await openApp(page, '/');
+    await page.getByRole('tab', { name: 'Tasks' }).click();
+    await getButton(page, 'Open menu').focus();
+
+    await page.keyboard.press('Shift+Tab');
+
+    await expect(getButton(page, 'Settings')).toBeFocused();
+});
