@@ -224,14 +224,14 @@ describe('Quick add', () => {
 
         expect(await screen.findByLabelText('End date')).toHaveTextContent('Sun 7 Mar');
     });
-});
 
-it('repeats an event whose Quick add line says so', async () => {
-    await renderApp();
-    await pressButton('Quick add');
-    await enterText('Title', 'Choir every Tuesday 7pm');
+    it('adds a series for a line with a repeat phrase', async () => {
+        await renderApp();
+        await pressButton('Quick add');
+        await enterText('Title', 'Choir every Tuesday 7pm');
 
-    await pressButton('Add event');
+        await pressButton('Add event');
 
-    expect(await screen.findByRole('button', { name: 'Tuesday 26 January, 1 event' })).toBeOnTheScreen();
+        expect(await screen.findByRole('button', { name: 'Tuesday 26 January, 1 event' })).toBeOnTheScreen();
+    });
 });

@@ -132,6 +132,7 @@ describe('the second of three weekly events', () => {
         await pressButton('This event');
         await screen.findByText('Event deleted');
 
+        expect(await findCards(/Gym/)).toHaveLength(2);
         expect(screen.queryByText('Thursday 21 January')).toBeNull();
     });
 });

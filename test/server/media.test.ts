@@ -68,7 +68,7 @@ describe('media on disk', () => {
         };
     }
 
-    it('leaves no file behind when an upload breaks off', async () => {
+    it('leaves no file when an upload is aborted', async () => {
         const { context } = await buildPostgresApi();
         const userId = randomUUID();
         function* generateBrokenContent() {

@@ -3,7 +3,8 @@ import { findRecord, findSyncStates } from '@/database/records/recordReads';
 import { deleteRecords, saveFormValues, saveRecords, updateRecord } from '@/database/records/recordWrites';
 import { revertChanges } from '@/database/records/revertChanges';
 import { taskTable } from '@/database/tasks/taskTable';
-import { getDefaultCategoryId } from '@/domain/settings/defaultCategories';
+import { listCategories } from '@/database/settings/categoryRepository';
+import { buildDefaultCategories, getDefaultCategoryId } from '@/domain/settings/defaultCategories';
 
 import { buildTask } from '../../support/builders';
 import { createTestPlatform } from '../../support/createTestPlatform';
@@ -124,6 +125,17 @@ it('does not bring a deleted default category back on the next start', async () 
     const database = await openTestDatabase({}, platform);
 
     expect(await database.runQuery((orm) => findRecord(orm, 'category', categoryId))).toBeNull();
+});
+
+it('does not bring the default categories back when all of them were deleted', async () => {
+    const platform = createTestPlatform();
+    const firstDatabase = await openTestDatabase({}, platform);
+    const categoryIds = buildDefaultCategories().map(({ id }) => id);
+    await firstDatabase.runTransaction((transaction) => deleteRecords(transaction, 'category', categoryIds));
+
+    const database = await openTestDatabase({}, platform);
+
+    expect(await database.runQuery(listCategories)).toEqual([]);
 });
 
 describe('saving a form', () => {

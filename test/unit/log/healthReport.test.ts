@@ -15,7 +15,7 @@ function buildReading(time: Time, systolic: string, diastolic: string, day = '20
     return buildLogEntry('bloodPressure', { day, time, systolic, diastolic });
 }
 
-it('averages mornings and evenings separately, counting the small hours as evening', () => {
+it('averages mornings and evenings separately, counting times before 04:00 as evening', () => {
     const report = buildReport([
         buildReading('00:30', '110', '70'),
         buildReading('04:00', '130', '84'),

@@ -121,7 +121,7 @@ describe('the chart', () => {
         expect(calculateTicks(values, precision)).toEqual(expectedTicks);
     });
 
-    it('places samples by date, leaving room for empty days', () => {
+    it('positions samples by date, with gaps for empty days', () => {
         expect(layOutChart(samples, week, metrics.mood, size).lines).toEqual([
             [
                 { x: 50, y: 108 },

@@ -30,7 +30,7 @@ it("shows the next day's tasks after midnight and counts the rest as overdue", a
     });
 });
 
-it('turns to the next month, in the chosen week order', async () => {
+it('advances to the next month, in the chosen week order', async () => {
     const content = await getContentAt('MonthWidget', '2027-04-01T00:05-04:00', { weekStart: 7 });
 
     expect(content).toHaveProperty('rows.1', ['', '', '', '', '1', '2', '3']);

@@ -135,8 +135,10 @@ describe('syncing records', () => {
 
         expect(await listServerRecords(phone, 'note')).toMatchObject([{ data: { body: 'milk' } }]);
     });
+});
 
-    it('keeps queued notes through a 401 and uploads each once after signing in again', async () => {
+describe('status 401 with three notes waiting', () => {
+    async function syncWithEndedSession() {
         const { server, phone } = await startTwoDevices();
         await phone.saveRecords(
             'note',
@@ -146,7 +148,17 @@ describe('syncing records', () => {
             hashSecret(phone.sync.session.getActiveSession().token)
         );
         await phone.syncNow();
+        return { server, phone };
+    }
+
+    it('marks the session as expired', async () => {
+        const { phone } = await syncWithEndedSession();
+
         expect(phone.sync.session.store.getState().status).toBe('expired');
+    });
+
+    it('uploads each note once after signing in again', async () => {
+        const { server, phone } = await syncWithEndedSession();
 
         await phone.sync.account.signIn(await server.createCredentials('Owner'), 'add');
         await phone.syncNow();
