@@ -43,7 +43,6 @@ export function DayNumber({ day, emphasis, isLarge }: { day: Day; emphasis: DayE
 const useStyles = createThemedStyles((colors) => ({
     circle: { minWidth: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: 16 },
     large: { minWidth: 32, height: 32 },
-
     today: { overflow: 'hidden', backgroundColor: colors.todayIndicator },
     selected: { overflow: 'hidden', backgroundColor: colors.accent },
     number: { fontSize: 14, lineHeight: 18 }

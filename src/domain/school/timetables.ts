@@ -13,7 +13,7 @@ import { resizeSlotTimes } from './slotTimes';
 const DEFAULT_TERM_DAY_COUNT = 15 * DAYS_PER_WEEK;
 const DEFAULT_PERIODS_PER_DAY = 6;
 
-/** `timetableSchema` validates the fields of a group against each other. */
+/** `timetableSchema` validates the fields of a group against each other, so they are merged together. */
 const fieldGroups = [
     ['termStart', 'termEnd'],
     ['periodsPerDay', 'slotTimes']
@@ -49,7 +49,7 @@ export function buildNextTerm(id: string, source: Timetable): Timetable {
     };
 }
 
-/** Returns the fields that differ from `baseTimetable`, each with the rest of its group. They fit any timetable. */
+/** Returns the fields that differ from `baseTimetable`, each with the rest of its group. */
 export function pickTimetableChanges(timetable: Timetable, baseTimetable: Timetable): Partial<Timetable> {
     const changes = pickChangedFields(timetable, baseTimetable);
     const changedGroups = fieldGroups.filter((fields) => fields.some((field) => field in changes));

@@ -2,8 +2,8 @@ import type { Database, Transaction } from '@/database/Database';
 import { findRecord, findSyncStates } from '@/database/records/recordReads';
 import { deleteRecords, saveFormValues, saveRecords, updateRecord } from '@/database/records/recordWrites';
 import { revertChanges } from '@/database/records/revertChanges';
-import { taskTable } from '@/database/tasks/taskTable';
 import { listCategories } from '@/database/settings/categoryRepository';
+import { taskTable } from '@/database/tasks/taskTable';
 import { buildDefaultCategories, getDefaultCategoryId } from '@/domain/settings/defaultCategories';
 
 import { buildTask } from '../../support/builders';

@@ -55,8 +55,7 @@ export function PagerWindow({ slotIndex, onSlotChange, children }: PagerWindowPr
                             key={index}
                             style={{ ...pageStyle, left: `${index * 100}%` }}
                         >
-                            {' '}
-                            {page}{' '}
+                            {page}
                         </div>
                     )
             )}
