@@ -7,12 +7,16 @@ import { radii, sizes } from '@/constants/layout';
 import { getDayOfMonth } from '@/domain/dates/days';
 import { createThemedStyles } from '@/hooks/ui/createThemedStyles';
 import { useToday } from '@/hooks/useClock';
+import type { Day } from '@/schemas/fields';
 
-/** A calendar leaf that shows today's date. */
-export function TodayButton({ onPress }: { onPress: () => void }) {
+/** A calendar icon with today's date, shown while `day` is another day. */
+export function TodayButton({ day, onPress }: { day: Day; onPress: () => void }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const today = useToday();
+    if (day === today) {
+        return null;
+    }
     return (
         <Touchable
             aria-label={t('calendar.goToToday')}

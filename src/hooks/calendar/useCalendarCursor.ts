@@ -27,7 +27,6 @@ export function useCalendarCursor() {
         mode,
         periods,
         day,
-        isOnToday: day === today,
         showDay: setDay,
         showToday: () => setDay(today),
         showPeriod: (index: number) => setDay(index === periods.getIndex(today) ? today : periods.getFirstDay(index))

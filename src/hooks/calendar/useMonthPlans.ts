@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { CourseAssignment } from '@/database/school/assignmentRepository';
 import { type CalendarItem, compareCalendarItems } from '@/domain/calendar/CalendarItem';
 import { type DayRange, doRangesOverlap } from '@/domain/dates/days';
@@ -23,7 +25,7 @@ interface MonthPlans {
  */
 export function useMonthPlans(month: Month): MonthPlans | undefined {
     const weekStart = useSetting('weekStart');
-    const range = getMonthGridRange(month, weekStart);
+    const range = useMemo(() => getMonthGridRange(month, weekStart), [month, weekStart]);
     const events = useCalendarItems(range, 'events');
     const classes = useCalendarItems(range, 'classes');
     const tasks = useTasksInRange(range);

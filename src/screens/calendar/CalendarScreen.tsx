@@ -58,7 +58,10 @@ export function CalendarScreen() {
 
     const actions = (
         <>
-            {!cursor.isOnToday && <TodayButton onPress={cursor.showToday} />}
+            <TodayButton
+                day={day}
+                onPress={cursor.showToday}
+            />
             {isWide && (
                 <IconButton
                     icon="chevron-left"
