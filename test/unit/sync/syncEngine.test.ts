@@ -6,29 +6,15 @@ import times from 'lodash/times';
 import { saveEditedRecord } from '@/database/records/saveEditedRecord';
 import { getDefaultCategoryId } from '@/domain/settings/defaultCategories';
 import type { RecordData } from '@/domain/sync/RecordVersion';
-import { fetchRecordPage, postRecords } from '@/services/sync/api/syncApi';
+import { postRecords } from '@/services/sync/api/syncApi';
 
-import { hashSecret } from '../../../server/services/hashSecret';
 import { buildEvent, buildTask } from '../../support/builders';
 import { API_ORIGIN } from '../../support/createTestServer';
 import { buildNote } from '../../support/noteBuilders';
 import { startTestDevice, syncDevices, type TestDevice } from '../../support/startTestDevice';
 
 import { startTwoDevices } from './startTwoDevices';
-
-const note = buildNote({ title: 'Shopping', body: 'milk' });
-
-async function listServerRecords({ sync }: TestDevice, type: string) {
-    const { records } = await fetchRecordPage(sync.session.getActiveSession().api, { cursor: 0 });
-    return records.filter((record) => record.type === type);
-}
-
-async function startWithSyncedNote() {
-    const setup = await startTwoDevices();
-    await setup.phone.saveRecords('note', [note]);
-    await syncDevices(setup.phone, setup.tablet);
-    return setup;
-}
+import { listServerRecords, note, startWithSyncedNote } from './syncedNote';
 
 describe('syncing records', () => {
     it('carries more records than fit in one request', async () => {
@@ -137,36 +123,6 @@ describe('syncing records', () => {
     });
 });
 
-describe('status 401 with three notes waiting', () => {
-    async function syncWithEndedSession() {
-        const { server, phone } = await startTwoDevices();
-        await phone.saveRecords(
-            'note',
-            times(3, () => buildNote())
-        );
-        await server.context.repositories.accounts.deleteSession(
-            hashSecret(phone.sync.session.getActiveSession().token)
-        );
-        await phone.syncNow();
-        return { server, phone };
-    }
-
-    it('marks the session as expired', async () => {
-        const { phone } = await syncWithEndedSession();
-
-        expect(phone.sync.session.store.getState().status).toBe('expired');
-    });
-
-    it('uploads each note once after signing in again', async () => {
-        const { server, phone } = await syncWithEndedSession();
-
-        await phone.sync.account.signIn(await server.createCredentials('Owner'), 'add');
-        await phone.syncNow();
-
-        expect(await listServerRecords(phone, 'note')).toHaveLength(3);
-    });
-});
-
 describe('a refused record', () => {
     it('is rejected without blocking the others when it exceeds the size limit', async () => {
         const { phone, tablet } = await startTwoDevices();
@@ -257,49 +213,5 @@ describe('data from a newer release', () => {
         const upgradedPhone = await startTestDevice(phone.platform);
 
         expect(await upgradedPhone.listRecords('note')).toMatchObject([{ pinned: true }]);
-    });
-});
-
-describe('changing accounts', () => {
-    it.each([
-        { choice: 'add', expectedCount: 1 },
-        { choice: 'remove', expectedCount: 0 }
-    ] as const)(
-        'uploads $expectedCount notes to the new account after "$choice"',
-        async ({ choice, expectedCount }) => {
-            const { server, phone } = await startWithSyncedNote();
-            await phone.sync.account.signOut();
-
-            await phone.sync.account.signIn(await server.createCredentials('Other'), choice);
-            await phone.syncNow();
-
-            expect(await listServerRecords(phone, 'note')).toHaveLength(expectedCount);
-        }
-    );
-
-    it('deletes nothing from the account when a device is erased', async () => {
-        const { server, phone } = await startWithSyncedNote();
-        await phone.sync.account.eraseDevice();
-
-        await phone.sync.account.signIn(await server.createCredentials('Owner'), 'add');
-        await phone.syncNow();
-
-        expect(await phone.listNoteBodies()).toEqual(['milk']);
-    });
-
-    it('drops a reply that arrives after the device was erased', async () => {
-        const { server, phone, tablet } = await startTwoDevices();
-        await tablet.saveRecords('note', [note]);
-        await tablet.syncNow();
-        phone.platform.network.addHost(API_ORIGIN, async (config) => {
-            const response = await server.httpAdapter(config);
-            server.connectDevice(phone.platform);
-            await phone.sync.account.eraseDevice();
-            return response;
-        });
-
-        await phone.syncNow();
-
-        expect(await phone.listNoteBodies()).toEqual([]);
     });
 });
